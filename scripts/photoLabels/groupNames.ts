@@ -1,0 +1,10 @@
+/** The share of a group's species whose names must end in the same word. */
+const MIN_SHARED_NAME_RATIO = 0.7;
+
+/** Returns the word that ends most of `speciesNames`, such as "Gull", or an empty string if none does. */
+export function deriveGroupName(speciesNames: string[]): string {
+  const lastWords = speciesNames.map((name) => name.replace(/.* /, ''));
+  const isShared = (word: string) =>
+    lastWords.filter((other) => other === word).length >= MIN_SHARED_NAME_RATIO * lastWords.length;
+  return [...new Set(lastWords)].find(isShared) ?? '';
+}
