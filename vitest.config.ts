@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { OFFLINE_ENVIRONMENT } from './scripts/offlineSettings';
 
 const NODE_SOURCE = '{contract,functions,scripts,dev/server}/**';
 const GENERATED = ['**/node_modules/**', '**/dist/**'];
@@ -6,6 +7,7 @@ const GENERATED = ['**/node_modules/**', '**/dist/**'];
 /** Tests of the Node code. The file suffix selects the project; the app's tests run on Jest. */
 export default defineConfig({
   test: {
+    env: OFFLINE_ENVIRONMENT,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

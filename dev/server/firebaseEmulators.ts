@@ -1,0 +1,101 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import {
+  AUTH_EMULATOR_PORT,
+  EMULATOR_PROJECT_ID,
+  FUNCTIONS_EMULATOR_PORT,
+  LOOPBACK_HOST,
+} from '@fernlark/dev/emulatorSettings';
+import { execa } from 'execa';
+import { OFFLINE_TOOL_ENVIRONMENT } from '../../scripts/offlineSettings';
+import { REPOSITORY_DIRECTORY } from '../../scripts/repositoryPaths';
+
+export const FIRESTORE_EMULATOR_PORT = FUNCTIONS_EMULATOR_PORT + 1;
+const HUB_PORT = FUNCTIONS_EMULATOR_PORT + 3;
+const READY_MESSAGE = 'All emulators ready';
+
+export interface FirebaseEmulatorOptions {
+  emulatorNames: ('auth' | 'functions' | 'firestore')[];
+  /** Receives firebase.json and the CLI's logs. The Functions emulator serves its subdirectory `bundle`. */
+  projectDirectory: string;
+  /** The address that the Auth and Functions emulators listen on. */
+  listenHost?: string;
+}
+
+export interface RunningEmulators {
+  /** Resolves when the Firebase CLI has exited, for any reason. */
+  exited: Promise<unknown>;
+  stop: () => Promise<void>;
+}
+
+function createFirebaseConfig(listenHost: string) {
+  return {
+    functions: { source: 'bundle' },
+    emulators: {
+      auth: { host: listenHost, port: AUTH_EMULATOR_PORT },
+      functions: { host: listenHost, port: FUNCTIONS_EMULATOR_PORT },
+      firestore: {
+        host: LOOPBACK_HOST,
+        port: FIRESTORE_EMULATOR_PORT,
+        websocketPort: FIRESTORE_EMULATOR_PORT + 1,
+      },
+      hub: { host: LOOPBACK_HOST, port: HUB_PORT },
+      logging: { host: LOOPBACK_HOST, port: HUB_PORT + 1 },
+      eventarc: { host: LOOPBACK_HOST, port: HUB_PORT + 2 },
+      tasks: { host: LOOPBACK_HOST, port: HUB_PORT + 3 },
+      ui: { enabled: false },
+    },
+  };
+}
+
+/** Starts the Firebase CLI and resolves once it is ready. Its warnings and errors go to stderr. */
+export async function startFirebaseEmulators({
+  emulatorNames,
+  projectDirectory,
+  listenHost = LOOPBACK_HOST,
+}: FirebaseEmulatorOptions): Promise<RunningEmulators> {
+  await mkdir(projectDirectory, { recursive: true });
+  await writeFile(
+    path.join(projectDirectory, 'firebase.json'),
+    JSON.stringify(createFirebaseConfig(listenHost)),
+  );
+
+  const firebase = execa({
+    cwd: projectDirectory,
+    preferLocal: true,
+    localDir: REPOSITORY_DIRECTORY,
+    env: {
+      ...OFFLINE_TOOL_ENVIRONMENT,
+      // Seconds; the default of 10 is too short on a busy machine.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // The CLI otherwise posts its status to whatever listens on its editor extension's port.
+      VSCODE_WEBHOOK_PORT: String(HUB_PORT),
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    buffer: false,
+    reject: false,
+    forceKillAfterDelay: 20_000,
+  })`firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only ${emulatorNames.join(',')}`;
+
+  const startupLines: string[] = [];
+  const outputLines = createInterface({ input: firebase.stdout });
+  const isReady = await new Promise<boolean>((resolve) => {
+    outputLines.on('line', (line) =>
+      line.includes(READY_MESSAGE) ? resolve(true) : startupLines.push(line),
+    );
+    outputLines.on('close', () => resolve(false));
+  });
+  if (!isReady) throw new Error(`The Firebase emulators did not start:\n${startupLines.join('\n')}`);
+
+  outputLines.removeAllListeners('line').on('line', (line) => {
+    if (/^(⚠|⬢|>)/.test(line)) console.error(line);
+  });
+  return {
+    exited: firebase,
+    stop: async () => {
+      firebase.kill();
+      await firebase;
+    },
+  };
+}

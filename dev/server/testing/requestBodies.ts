@@ -1,0 +1,25 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+import { ASSET_DIRECTORIES } from '../../../scripts/repositoryPaths';
+
+export const SAMPLE_FILES = {
+  robin: path.join(ASSET_DIRECTORIES.modelDirectory, 'sample-european-robin.m4a'),
+  owl: path.join(ASSET_DIRECTORIES.modelDirectory, 'sample-eastern-screech-owl.mp3'),
+  dog: path.join(ASSET_DIRECTORIES.modelDirectory, 'sample-dog.webp'),
+};
+
+export function readSample(sampleName: keyof typeof SAMPLE_FILES): Promise<Buffer> {
+  return readFile(SAMPLE_FILES[sampleName]);
+}
+
+export function createNoiseImage(): Promise<Buffer> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  return sharp({ create: { width: 320, height: 240, channels: 3, background: 'grey', noise } })
+    .jpeg()
+    .toBuffer();
+}
+
+export function createChatRequest(question = 'What does it eat?') {
+  return { species: { scientificName: 'Strix aluco', commonName: 'Tawny Owl' }, messages: [], question };
+}
