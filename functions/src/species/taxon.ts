@@ -1,10 +1,22 @@
 import type { ImageCredit, TaxonGroup } from '@fernlark/contract';
 import type { ProfileTopic } from './profileSchema';
+import type { CommonsPhoto } from './speciesPhotos';
 import type { Traits } from './traitsSchema';
 
 /** `clade` is any other named group, such as a suborder. */
 export const TAXON_RANKS = ['species', 'genus', 'family', 'clade', 'order', 'class', 'phylum'] as const;
 export type TaxonRank = (typeof TAXON_RANKS)[number];
+
+/** The widest taxon of each group, whose profile stands behind all of the group's members. */
+export const GROUP_ROOT_NAMES: Record<TaxonGroup, string> = {
+  bird: 'Aves',
+  mammal: 'Mammalia',
+  amphibian: 'Amphibia',
+  reptile: 'Reptilia',
+  fish: 'Actinopterygii',
+  insect: 'Insecta',
+  other: 'Animalia',
+};
 
 /** A species or a wider group of the species table. */
 export interface Taxon {
@@ -23,7 +35,8 @@ export interface Taxon {
   /** From 0 to 100: how often people report the species. */
   commonness: number;
   traits: Traits;
-  /** The credit of the taxon's Wikimedia Commons photo, whether or not the file is bundled. */
+  photo: CommonsPhoto | null;
+  /** The credit of `photo`, whether or not its file is bundled. */
   imageCredit: ImageCredit | null;
 }
 

@@ -74,19 +74,22 @@ export const traitsSchema = z
     massG: positiveSchema,
     /** Mean adult length: head and body for mammals, otherwise total length. */
     lengthCm: positiveSchema,
-    /** Snout to vent for frogs, shell length for turtles, otherwise total length. */
+    /** Shell length for turtles, otherwise total length. */
     maxLengthCm: positiveSchema,
     wingspanCm: rangeSchema,
     diet: z.enum(['herbivore', 'omnivore', 'carnivore']),
-    /** Foods that make up at least half of the diet. */
+    /** The food that makes up more than half of the diet. */
     stapleFood: foodSchema,
     /** The other foods, largest share first. */
     foods: z.array(foodSchema).min(1),
     /** The plants that a butterfly's caterpillars eat, in plain words. */
     hostPlants: z.string(),
-    /** The main habitat first. */
+    mainHabitat: habitatSchema,
+    /** The other habitats. */
     habitats: z.array(habitatSchema).min(1),
-    /** The levels at which the animal lives or feeds, the main one first. */
+    /** The usual upper limit. */
+    maxElevationM: positiveSchema,
+    /** The levels at which the animal lives or feeds. */
     strata: z.array(stratumSchema).min(1),
     /** Countries or larger regions of the native range, as they are written in mid-sentence. */
     regions: z.array(z.string()).min(1),

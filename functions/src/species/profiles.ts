@@ -1,0 +1,35 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { taxonGroupSchema, type TaxonGroup } from '@fernlark/contract';
+import { parseDataFile } from './parseDataFile';
+import { taxonProfileSchema, type SpeciesProfile, type TaxonProfile } from './profileSchema';
+
+export type Profile = SpeciesProfile | TaxonProfile;
+
+export interface ProfileFile {
+  taxonGroup: TaxonGroup;
+  profile: TaxonProfile;
+}
+
+/** Reads and validates each `profiles/<taxon group>/<taxon>.json` under `dataDirectory`. */
+export async function loadProfileFiles(dataDirectory: string): Promise<ProfileFile[]> {
+  const profileDirectory = path.join(dataDirectory, 'profiles');
+  const relativePaths = await readdir(profileDirectory, { recursive: true });
+  return Promise.all(
+    relativePaths
+      .filter((relativePath) => relativePath.endsWith('.json'))
+      .sort()
+      .map(async (relativePath) => {
+        const filePath = path.join(profileDirectory, relativePath);
+        return {
+          taxonGroup: taxonGroupSchema.parse(path.dirname(relativePath)),
+          profile: parseDataFile(filePath, await readFile(filePath, 'utf8'), taxonProfileSchema),
+        };
+      }),
+  );
+}
+
+/** Returns the profiles of the groups and of their species as one list. */
+export function listProfiles(profileFiles: ProfileFile[]): Profile[] {
+  return profileFiles.flatMap(({ profile }) => [profile, ...profile.species]);
+}

@@ -1,0 +1,31 @@
+import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
+import { ASSET_DIRECTORIES, PHOTO_MIRROR_DIRECTORY } from './directories';
+import { downloadPhotoFiles, type PhotoDownloadResult } from './downloadPhotoFiles';
+
+interface PhotoDownloadOptions {
+  /** `profiled` limits the download to the species that have a written profile. */
+  scope: 'profiled' | 'all';
+  log?: (message: string) => void;
+  signal?: AbortSignal;
+}
+
+/** Fills the photo directory, commonest species first. A photo that fails is reported in the result, not thrown. */
+export async function downloadPhotos({
+  scope,
+  log = console.log,
+  signal,
+}: PhotoDownloadOptions): Promise<PhotoDownloadResult> {
+  const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
+  const photos = catalog.taxa
+    .filter((taxon) => scope === 'all' || catalog.hasProfile(taxon))
+    .sort((first, second) => second.commonness - first.commonness)
+    .flatMap(({ photo }) => photo ?? []);
+  return downloadPhotoFiles(photos, {
+    photoDirectory: ASSET_DIRECTORIES.photoDirectory,
+    mirrorDirectory: PHOTO_MIRROR_DIRECTORY,
+    commonsUrl: 'https://commons.wikimedia.org',
+    requestIntervalMs: 500,
+    log,
+    signal,
+  });
+}

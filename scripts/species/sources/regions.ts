@@ -1,0 +1,36 @@
+import { continents, countries, type TCountryCode } from 'countries-list';
+import { toOptionalList } from './sourceFiles';
+
+/** A longer list of countries gives way to their continents. */
+const MAX_COUNTRY_COUNT = 5;
+const COUNTRY_WITH_ARTICLE =
+  /^(United|Democratic|Republic|Central African|Dominican|Czech|Netherlands|Philippines|Bahamas|Comoros|Gambia|Seychelles)|Islands$/;
+
+const CONTINENT_NAMES: Record<string, string> = {
+  'North America': 'Central America',
+  Oceania: 'Australasia',
+  'Oceania (Continent)': 'Australasia',
+};
+
+/** Returns the countries where they are few, and otherwise the continents, as they read in mid-sentence. */
+export function summariseRange(countryNames: string[], continentNames: string[]): string[] | undefined {
+  if (countryNames.length > 0 && countryNames.length <= MAX_COUNTRY_COUNT) {
+    return countryNames.map((name) => (COUNTRY_WITH_ARTICLE.test(name) ? `the ${name}` : name));
+  }
+  const reachesNorthAmerica = countryNames.includes('United States');
+  return toOptionalList(
+    continentNames.map((name) =>
+      name === 'North America' && reachesNorthAmerica ? name : (CONTINENT_NAMES[name] ?? name),
+    ),
+  );
+}
+
+export function summariseCountryCodes(countryCodes: string[]): string[] | undefined {
+  const range = countryCodes
+    .filter((code): code is TCountryCode => code in countries)
+    .map((code) => countries[code]);
+  return summariseRange(
+    range.map(({ name }) => name).sort(),
+    range.map(({ continent }) => continents[continent]),
+  );
+}

@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Range } from '@fernlark/functions/src/species/traitsSchema';
+import { parse } from 'csv-parse/sync';
+import { SOURCE_DIRECTORY } from '../directories';
+
+/** Returns the cell of `column`, and throws when the table has no such column. */
+export type SourceRow = (column: string) => string;
+
+export function readSourceText(relativePath: string): string {
+  return readFileSync(path.join(SOURCE_DIRECTORY, relativePath), 'utf8');
+}
+
+export function readSourceRows(relativePath: string): SourceRow[] {
+  const records = parse<Record<string, string>>(readSourceText(relativePath), { columns: true });
+  return records.map((record) => (column) => {
+    const cell = record[column];
+    if (cell === undefined) throw new Error(`${relativePath} has no column "${column}".`);
+    return cell.trim();
+  });
+}
+
+export type RowFinder = (names: string[]) => SourceRow | undefined;
+
+/** Returns a lookup of the row for the first of `names` that the table has. */
+export function indexSourceRows(rows: SourceRow[], getName: (row: SourceRow) => string): RowFinder {
+  const rowsByName = new Map(rows.toReversed().map((row) => [getName(row), row]));
+  return (names) =>
+    names.map((name) => name && rowsByName.get(name)).find((row) => typeof row === 'function');
+}
+
+/** Returns a positive number to three significant digits. The tables mark a gap with a blank, text or -999. */
+export function parseQuantity(cell: string | undefined, scale = 1): number | undefined {
+  const value = Number(cell?.replace(',', '.')) * scale;
+  return value > 0 ? Number(value.toPrecision(3)) : undefined;
+}
+
+/** A missing bound takes the value of the other. */
+export function parseRange(
+  minimumCell: string | undefined,
+  maximumCell: string | undefined,
+): Range | undefined {
+  const bounds = [parseQuantity(minimumCell), parseQuantity(maximumCell)].filter(
+    (bound) => bound !== undefined,
+  );
+  return bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined;
+}
+
+export function splitCell(cell: string | undefined, separator: string): string[] {
+  return (cell ?? '')
+    .split(separator)
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+/** Returns the distinct values, or undefined when there are none, so that the table omits the field. */
+export function toOptionalList<Value>(values: (Value | undefined)[]): Value[] | undefined {
+  const distinctValues = [...new Set(values)].filter((value) => value !== undefined);
+  return distinctValues.length > 0 ? distinctValues : undefined;
+}
