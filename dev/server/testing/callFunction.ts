@@ -16,7 +16,7 @@ export function sendRequest(url: string, { idToken, method = 'POST', body, heade
   return fetch(url, {
     method,
     signal,
-    body: isBinary ? body : JSON.stringify(body),
+    body: isBinary ? new Uint8Array(body) : JSON.stringify(body),
     headers: {
       'content-type': isBinary ? 'application/octet-stream' : 'application/json',
       ...(idToken && { authorization: `Bearer ${idToken}` }),

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createToneSamples, encodeWav } from '@fernlark/dev/server/syntheticAudio';
 import sharp from 'sharp';
 import { ASSET_DIRECTORIES } from '../../../scripts/repositoryPaths';
 
@@ -11,6 +12,14 @@ export const SAMPLE_FILES = {
 
 export function readSample(sampleName: keyof typeof SAMPLE_FILES): Promise<Buffer> {
   return readFile(SAMPLE_FILES[sampleName]);
+}
+
+export function createToneWav(): Buffer {
+  const sampleRate = 32_000;
+  return encodeWav(
+    [createToneSamples(5, [{ frequencyHz: 4000, startSec: 1, endSec: 3 }], sampleRate)],
+    sampleRate,
+  );
 }
 
 export function createNoiseImage(): Promise<Buffer> {
