@@ -124,6 +124,7 @@ export function compileTable(inputs: TableInputs): GroupedRow[] {
 
   const lookups = {
     birdNet,
+    checklistNames: new Set(checklist.map(({ name }) => name)),
     getVarieties,
     findPhoto: loadPhotoIndex(),
     findLongevityRecord: loadLongevityRecords(),

@@ -9,6 +9,8 @@ import type { SelectedSpecies, SpeciesRequest } from './speciesSelection';
 
 export interface SpeciesLookups {
   birdNet: BirdNetTaxonomy;
+  /** The accepted names of all checklists. */
+  checklistNames: Set<string>;
   findPhoto: (names: string[]) => CommonsPhoto | undefined;
   findLongevityRecord: (names: string[]) => number | undefined;
   /** The breeds of the photo labels, such as "Border Collie". */
@@ -60,15 +62,17 @@ export function createSpeciesRow(species: SelectedSpecies, lookups: SpeciesLooku
   const { source, requests } = species;
   const name = getAcceptedName(species);
   const ownNames = dedupeNames([name, source.name, ...requests.map(({ scientificName }) => scientificName)]);
-  const names = dedupeNames([...ownNames, ...requests.flatMap(({ aliases }) => aliases), ...source.synonyms]);
+  // A synonym that is another species' accepted name would bring in that species' photo and record.
+  const synonyms = [...requests.flatMap(({ aliases }) => aliases), ...source.synonyms].filter(
+    (synonym) => BINOMIAL.test(synonym) && !lookups.checklistNames.has(synonym),
+  );
+  const names = dedupeNames([...ownNames, ...synonyms]);
   const [commonName = '', ...otherNames] = listCommonNames(species);
   const traits = getTraits(name, source.traits, lookups.findLongevityRecord(names));
   return {
     name,
     commonName,
-    synonyms: toOptionalList(
-      names.slice(1).filter((synonym) => BINOMIAL.test(synonym) || ownNames.includes(synonym)),
-    ),
+    synonyms: toOptionalList(names.slice(1)),
     otherNames: toOptionalList(
       dedupeNames([commonName, ...otherNames, ...lookups.getVarieties(ownNames)]).slice(1),
     ),

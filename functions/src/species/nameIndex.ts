@@ -30,21 +30,27 @@ export function listNames(taxon: Taxon): string[] {
   return NAME_GETTERS.flatMap((getNames) => getNames(taxon));
 }
 
-function indexNames(taxa: Taxon[], getKey: (name: string) => string): Map<string, Taxon> {
+function indexNameKeys(taxa: Taxon[]): Map<string, Taxon> {
   const commonestFirst = taxa.toSorted((first, second) => second.commonness - first.commonness);
   const taxaByKey = new Map<string, Taxon>();
   for (const getNames of NAME_GETTERS) {
     for (const taxon of commonestFirst) {
-      for (const key of getNames(taxon).map(getKey)) if (!taxaByKey.has(key)) taxaByKey.set(key, taxon);
+      for (const key of getNames(taxon).map(getNameKey)) if (!taxaByKey.has(key)) taxaByKey.set(key, taxon);
     }
   }
   return taxaByKey;
 }
 
-/** Model labels are spelt exactly, so the costlier index of keys is built only when a name needs it. */
+/** Labels and profiles spell scientific names exactly, so the costly index of keys is built only on demand. */
 export function createTaxonFinder(taxa: Taxon[]): TaxonFinder {
-  const taxaByName = indexNames(taxa, (name) => name);
+  const taxaByScientificName = new Map<string, Taxon>();
+  for (const taxon of taxa) {
+    taxaByScientificName.set(taxon.scientificName, taxon);
+    for (const synonym of taxon.synonyms) {
+      if (!taxaByScientificName.has(synonym)) taxaByScientificName.set(synonym, taxon);
+    }
+  }
   let taxaByKey: Map<string, Taxon> | undefined;
   return (name) =>
-    taxaByName.get(name) ?? (taxaByKey ??= indexNames(taxa, getNameKey)).get(getNameKey(name)) ?? null;
+    taxaByScientificName.get(name) ?? (taxaByKey ??= indexNameKeys(taxa)).get(getNameKey(name)) ?? null;
 }

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { taxonGroupSchema, type TaxonGroup } from '@fernlark/contract';
+import { z } from 'zod';
 import { parseDataFile } from './parseDataFile';
 import { taxonProfileSchema, type SpeciesProfile, type TaxonProfile } from './profileSchema';
 
@@ -10,6 +11,8 @@ export interface ProfileFile {
   taxonGroup: TaxonGroup;
   profile: TaxonProfile;
 }
+
+const profileFileSchema = z.compile(taxonProfileSchema, { strict: true });
 
 /** Reads and validates each `profiles/<taxon group>/<taxon>.json` under `dataDirectory`. */
 export async function loadProfileFiles(dataDirectory: string): Promise<ProfileFile[]> {
@@ -23,7 +26,7 @@ export async function loadProfileFiles(dataDirectory: string): Promise<ProfileFi
         const filePath = path.join(profileDirectory, relativePath);
         return {
           taxonGroup: taxonGroupSchema.parse(path.dirname(relativePath)),
-          profile: parseDataFile(filePath, await readFile(filePath, 'utf8'), taxonProfileSchema),
+          profile: parseDataFile(filePath, await readFile(filePath, 'utf8'), profileFileSchema),
         };
       }),
   );

@@ -13,16 +13,16 @@ export interface SpeciesCatalog {
   /** Every taxon of the species table. */
   taxa: Taxon[];
   /** Looks up a scientific name, a synonym or a common name, ignoring case, accents and punctuation. */
-  findTaxon(name: string): Taxon | null;
+  findTaxon: (name: string) => Taxon | null;
   /** Like `findTaxon`, but a label without a match gets a taxon under its genus's family or its group. */
-  resolveLabel(label: TaxonLabel): Taxon;
-  findBirdCode(name: string): string | null;
+  resolveLabel: (label: TaxonLabel) => Taxon;
+  findBirdCode: (name: string) => string | null;
   /** True when `taxon` has a written profile of its own. */
-  hasProfile(taxon: Taxon): boolean;
+  hasProfile: (taxon: Taxon) => boolean;
   /** The texts of every layer that covers `topic`, the most specific first. Each tip is one text. */
-  getTopicTexts(taxon: Taxon, topic: ContentTopic): TopicText[];
-  getSpecies(label: TaxonLabel): Promise<Species>;
-  searchSpecies(query: string): Promise<Species[]>;
+  getTopicTexts: (taxon: Taxon, topic: ContentTopic) => TopicText[];
+  getSpecies: (label: TaxonLabel) => Promise<Species>;
+  searchSpecies: (query: string) => Promise<Species[]>;
 }
 
 /** Returns a taxon for a label that the table lacks, in the family of its genus or else in its group. */
@@ -88,8 +88,8 @@ export function createSpeciesCatalog(
     hasProfile,
     getTopicTexts,
     findBirdCode(name) {
-      // Birds have their own index because a butterfly or a fish can share a bird's common name.
-      findBird ??= createTaxonFinder(taxa.filter(({ taxonGroup }) => taxonGroup === 'bird'));
+      // Birds have their own index because a butterfly or a genus can share a bird's common name.
+      findBird ??= createTaxonFinder(taxa.filter(({ birdCode }) => birdCode !== null));
       return findBird(name)?.birdCode ?? null;
     },
     getSpecies(label) {

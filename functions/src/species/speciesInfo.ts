@@ -41,7 +41,7 @@ function listFactSources({ traits }: Taxon): FactSource[] {
   ];
 }
 
-/** Returns the key facts in display order, with at most one on each topic. */
+/** Returns the key facts with at most one on each topic, and those about a wider group last. */
 export function selectKeyFacts(taxon: Taxon, getTopicTexts: TopicTextReader): KeyFact[] {
   const factsByTopic = new Map<FactTopic, KeyFact>();
   const isRangeInHabitat = getTopicTexts(taxon, 'habitat')[0]?.layer !== 'group';
@@ -51,7 +51,8 @@ export function selectKeyFacts(taxon: Taxon, getTopicTexts: TopicTextReader): Ke
     const topicText = getTopicTexts(taxon, topic).find((candidate) => candidate.layer === layer);
     if (topicText) factsByTopic.set(topic, { ...topicText, topic });
   }
-  return DISPLAY_ORDER.flatMap((topic) => factsByTopic.get(topic) ?? []);
+  const facts = DISPLAY_ORDER.flatMap((topic) => factsByTopic.get(topic) ?? []);
+  return [...facts.filter(({ group }) => !group), ...facts.filter(({ group }) => group)];
 }
 
 /** Returns the text, preceded by a note when it describes a wider group and not the taxon itself. */

@@ -44,6 +44,20 @@ function scoreMatch({ key, wordBoundaries }: SearchEntry, queryKey: string): num
   );
 }
 
+/** Leaves out genera and any group that repeats the name of a species or of a wider group. */
+function selectSearchableTaxa(taxa: Taxon[]): Taxon[] {
+  const species = taxa.filter(({ rank }) => rank === 'species');
+  const usedNames = new Set(species.map(({ commonName }) => commonName));
+  const groups = taxa
+    .filter(
+      ({ rank, commonName, scientificName }) =>
+        !['species', 'genus'].includes(rank) && commonName !== scientificName,
+    )
+    .sort((first, second) => first.lineage.length - second.lineage.length)
+    .filter(({ commonName }) => !usedNames.has(commonName) && usedNames.add(commonName));
+  return [...species, ...groups];
+}
+
 /** Returns a search for the taxa that have every word of the query in one name, best match first. */
 export function createTaxonSearch(
   taxa: Taxon[],
@@ -54,7 +68,7 @@ export function createTaxonSearch(
     const queryWords = splitName(query);
     if (queryWords.length === 0) return [];
     const queryKey = queryWords.join('');
-    entries ??= taxa.flatMap((taxon) => createEntries(taxon, hasProfile(taxon)));
+    entries ??= selectSearchableTaxa(taxa).flatMap((taxon) => createEntries(taxon, hasProfile(taxon)));
     const rankedTaxa = entries
       .filter(({ key }) => queryWords.every((word) => key.includes(word)))
       .map((entry) => ({ taxon: entry.taxon, score: entry.baseScore + scoreMatch(entry, queryKey) }))

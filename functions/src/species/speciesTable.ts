@@ -23,7 +23,8 @@ const taxonRowSchema = z.strictObject({
   photo: commonsPhotoSchema.optional(),
   traits: traitsSchema.optional(),
 });
-const tableFileSchema = z.array(taxonRowSchema);
+/** Compiled, because every cold start validates the whole table. */
+const tableFileSchema = z.compile(z.array(taxonRowSchema), { strict: true });
 
 export type TaxonRow = z.infer<typeof taxonRowSchema>;
 
@@ -48,26 +49,34 @@ export function createTaxon(row: TaxonRow, taxonGroup: TaxonGroup): Taxon {
   };
 }
 
+async function readTableFile(dataDirectory: string, taxonGroup: TaxonGroup): Promise<TaxonRow[]> {
+  const filePath = getTableFilePath(dataDirectory, taxonGroup);
+  return parseDataFile(filePath, await readFile(filePath, 'utf8'), tableFileSchema);
+}
+
 /** Reads and validates the table's files, and links each taxon to its wider groups. */
 export async function loadSpeciesTable(dataDirectory: string): Promise<Taxon[]> {
   const entriesByName = new Map<string, { taxon: Taxon; parentName: string | undefined }>();
   for (const taxonGroup of taxonGroupSchema.options) {
-    const filePath = getTableFilePath(dataDirectory, taxonGroup);
-    for (const row of parseDataFile(filePath, await readFile(filePath, 'utf8'), tableFileSchema)) {
+    for (const row of await readTableFile(dataDirectory, taxonGroup)) {
       if (entriesByName.has(row.name)) throw new Error(`The species table lists ${row.name} twice.`);
       entriesByName.set(row.name, { taxon: createTaxon(row, taxonGroup), parentName: row.parent });
     }
   }
 
-  return [...entriesByName.values()].map(({ taxon, parentName }) => {
-    for (let name = parentName; name !== undefined;) {
-      const ancestor = entriesByName.get(name);
-      if (!ancestor || taxon.lineage.includes(ancestor.taxon)) {
-        throw new Error(`Parent ${name} in the lineage of ${taxon.scientificName} is missing or circular.`);
-      }
-      taxon.lineage.push(ancestor.taxon);
-      name = ancestor.parentName;
-    }
+  // The members of a group share one array.
+  const lineagesByParentName = new Map<string, Taxon[]>();
+  function getLineage(parentName: string | undefined): Taxon[] {
+    if (parentName === undefined) return [];
+    const parent = entriesByName.get(parentName);
+    if (!parent) throw new Error(`The species table lacks the parent ${parentName}.`);
+    const lineage = lineagesByParentName.get(parentName) ?? [parent.taxon, ...getLineage(parent.parentName)];
+    lineagesByParentName.set(parentName, lineage);
+    return lineage;
+  }
+
+  return Array.from(entriesByName.values(), ({ taxon, parentName }) => {
+    taxon.lineage = getLineage(parentName);
     return taxon;
   });
 }

@@ -11,17 +11,30 @@ import {
 } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
-function getActivity(amphibio: SourceRow): Traits['activity'] {
-  const isNocturnal = amphibio('Noc') === '1';
-  if (amphibio('Diu') === '1') return isNocturnal ? 'cathemeral' : 'diurnal';
-  return isNocturnal ? 'nocturnal' : undefined;
+const ENGLISH_NAME = /^[a-z' -]*(frog|froglet|toad|toadlet|salamander|newt|caecilian|spadefoot)$/i;
+
+/** The cell is free text that mixes languages, notes and subspecies. */
+function parseEnglishNames(cell: string): string[] {
+  return cell
+    .split(/[,;]/)
+    .map((name) => name.trim())
+    .filter((name) => ENGLISH_NAME.test(name))
+    .map((name) =>
+      name.replace(
+        /(^| +)([a-z])/gi,
+        (_match, space: string, letter: string) => `${space && ' '}${letter.toUpperCase()}`,
+      ),
+    );
 }
 
 function getAmphibioTraits(amphibio: SourceRow): Traits {
+  const broodSize = parseRange(amphibio('Litter_size_min_n'), amphibio('Litter_size_max_n'));
   return {
     maxLengthCm: parseQuantity(amphibio('Body_size_mm'), 0.1),
-    activity: getActivity(amphibio),
-    broodSize: parseRange(amphibio('Litter_size_min_n'), amphibio('Litter_size_max_n')),
+    // AmphiBIO flags any report of activity by day, so only the absence of one is informative.
+    activity: amphibio('Noc') === '1' && amphibio('Diu') === '' ? 'nocturnal' : undefined,
+    // Equal bounds come from a single counted clutch.
+    broodSize: broodSize?.[0] === broodSize?.[1] ? undefined : broodSize,
     maxLifespanYears: parseQuantity(amphibio('Longevity_max_y')),
     bearsLiveYoung: amphibio('Viv') === '1' || undefined,
     hasNoTadpoleStage: (amphibio('Dir') === '1' && amphibio('Lar') === '0') || undefined,
@@ -47,7 +60,7 @@ export function loadAmphibians(): SourceSpecies[] {
       taxonGroup: 'amphibian',
       family: row('family'),
       order: row('order'),
-      commonNames: splitCell(row('common_name'), ','),
+      commonNames: parseEnglishNames(row('common_name')),
       synonyms,
       traits: {
         ...(amphibio && getAmphibioTraits(amphibio)),

@@ -65,6 +65,7 @@ const NESTS: Record<string, Nest> = {
   M: 'mound',
 };
 const OTHER_BIRDS_NEST = 'O';
+const BROOD_PARASITE_FAMILIES = ['Cuculidae', 'Icteridae', 'Indicatoridae', 'Viduidae'];
 
 const SOCIALITY_COLUMNS: Record<string, Traits['sociality']> = {
   social_1: 'colonial',
@@ -115,8 +116,10 @@ function getStrata(elton: SourceRow): Stratum[] | undefined {
 
 function getNest(birdbase: SourceRow): Nest | undefined {
   const ownNests = splitCell(birdbase('nest_type'), ',').filter((code) => code !== OTHER_BIRDS_NEST);
-  // The parasitism flag also marks species that only sometimes lay in another nest; those have a nest type.
-  if (birdbase('para_1') === '1' && ownNests.every((code) => NESTS[code] === 'none')) return 'parasitic';
+  // The parasitism flag also marks species that only sometimes lay in another bird's nest.
+  const isParasite =
+    birdbase('para_1') === '1' && BROOD_PARASITE_FAMILIES.includes(birdbase('family_avilist_v1_2025'));
+  if (isParasite && ownNests.every((code) => NESTS[code] === 'none')) return 'parasitic';
   return ownNests.length === 1 ? NESTS[ownNests.join()] : undefined;
 }
 

@@ -32,6 +32,8 @@ const HOST_PLANT_NAMES: Record<string, string> = {
   Violaceae: 'violets',
 };
 
+const WINGSPAN_COLUMNS = ['WS_L', 'WS_U', 'WS_L_Fem', 'WS_U_Fem', 'WS_L_Mal', 'WS_U_Mal'];
+
 const WATER_HABITATS: Record<string, Habitat> = {
   stream: 'stream',
   river: 'river',
@@ -50,7 +52,7 @@ function loadButterflies(): SourceSpecies[] {
     family: row('Family'),
     order: 'Lepidoptera',
     traits: {
-      wingspanCm: parseRange(row('WS_L'), row('WS_U')),
+      wingspanCm: parseRange(...WINGSPAN_COLUMNS.map(row)),
       hostPlants: HOST_PLANT_NAMES[row('SoleHostplantFamily') || row('PrimaryHostplantFamily')],
     },
   }));

@@ -4,12 +4,13 @@ import { createDietTraits, parseIucnCategory } from './sharedTraits';
 import { indexSourceRows, parseQuantity, readSourceRows, splitCell, type SourceRow } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
+/** The share of unspecified vertebrates (Diet-Vunk) is left out: it names no food. */
 const FOOD_COLUMNS: [Food, string][] = [
   ['invertebrates', 'Diet-Inv'],
   ['birdsAndMammals', 'Diet-Vend'],
   ['reptilesAndAmphibians', 'Diet-Vect'],
   ['fish', 'Diet-Vfish'],
-  ['vertebrates', 'Diet-Vunk'],
+
   ['carrion', 'Diet-Scav'],
   ['fruit', 'Diet-Fruit'],
   ['nectar', 'Diet-Nect'],
@@ -27,6 +28,7 @@ const STRATA: Record<string, Stratum[]> = {
 
 /** EltonTraits' certainty for a value that was observed in the species, not copied from its relatives. */
 const OBSERVED = 'ABC';
+const MAX_UNSPECIFIED_PERCENT = 20;
 
 function getActivity(elton: SourceRow): Traits['activity'] {
   if (elton('Activity-Certainty') !== OBSERVED) return undefined;
@@ -36,7 +38,8 @@ function getActivity(elton: SourceRow): Traits['activity'] {
 }
 
 function getEltonTraits(elton: SourceRow): Traits {
-  const hasObservedDiet = elton('Diet-Certainty') === OBSERVED;
+  const hasObservedDiet =
+    elton('Diet-Certainty') === OBSERVED && Number(elton('Diet-Vunk')) <= MAX_UNSPECIFIED_PERCENT;
   return {
     ...(hasObservedDiet &&
       createDietTraits(FOOD_COLUMNS.map(([food, column]) => [food, parseQuantity(elton(column))]))),

@@ -6,23 +6,23 @@ const MAX_COUNTRY_COUNT = 5;
 const COUNTRY_WITH_ARTICLE =
   /^(United|Democratic|Republic|Central African|Dominican|Czech|Netherlands|Philippines|Bahamas|Comoros|Gambia|Seychelles)|Islands$/;
 
-const CONTINENT_NAMES: Record<string, string> = {
-  'North America': 'Central America',
-  Oceania: 'Australasia',
-  'Oceania (Continent)': 'Australasia',
-};
+/** The sources count Central America and the Caribbean as North America, which would mislead a reader. */
+function getRegionName(continentName: string, countryNames: string[]): string {
+  if (continentName.startsWith('Oceania')) return 'Australasia';
+  if (continentName !== 'North America') return continentName;
+  const includesAny = (...names: string[]) => names.some((name) => countryNames.includes(name));
+  if (includesAny('United States', 'Canada')) return continentName;
+  return includesAny('Mexico', 'Guatemala', 'Honduras', 'Costa Rica', 'Panama')
+    ? 'Central America'
+    : 'the Caribbean';
+}
 
 /** Returns the countries where they are few, and otherwise the continents, as they read in mid-sentence. */
 export function summariseRange(countryNames: string[], continentNames: string[]): string[] | undefined {
   if (countryNames.length > 0 && countryNames.length <= MAX_COUNTRY_COUNT) {
     return countryNames.map((name) => (COUNTRY_WITH_ARTICLE.test(name) ? `the ${name}` : name));
   }
-  const reachesNorthAmerica = countryNames.includes('United States');
-  return toOptionalList(
-    continentNames.map((name) =>
-      name === 'North America' && reachesNorthAmerica ? name : (CONTINENT_NAMES[name] ?? name),
-    ),
-  );
+  return toOptionalList(continentNames.map((name) => getRegionName(name, countryNames)));
 }
 
 export function summariseCountryCodes(countryCodes: string[]): string[] | undefined {

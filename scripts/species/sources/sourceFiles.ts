@@ -35,14 +35,9 @@ export function parseQuantity(cell: string | undefined, scale = 1): number | und
   return value > 0 ? Number(value.toPrecision(3)) : undefined;
 }
 
-/** A missing bound takes the value of the other. */
-export function parseRange(
-  minimumCell: string | undefined,
-  maximumCell: string | undefined,
-): Range | undefined {
-  const bounds = [parseQuantity(minimumCell), parseQuantity(maximumCell)].filter(
-    (bound) => bound !== undefined,
-  );
+/** Returns the smallest and the largest of the quantities in `cells`. */
+export function parseRange(...cells: string[]): Range | undefined {
+  const bounds = cells.map((cell) => parseQuantity(cell)).filter((bound) => bound !== undefined);
   return bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined;
 }
 

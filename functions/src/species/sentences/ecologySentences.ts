@@ -3,9 +3,10 @@ import type { Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { FOOD_NAMES, HABITAT_PHRASES, joinPhrases, joinSentences, STRATUM_PHRASES } from './wording';
 
 const DIET_SENTENCES = {
-  herbivore: 'It is a plant-eater.',
+  herbivore: 'It feeds mainly on plants.',
   omnivore: 'It eats both plants and animals.',
-  carnivore: 'It feeds on other animals.',
+  // The family's profile names the prey, which says more.
+  carnivore: null,
 };
 
 const ACTIVITY_SENTENCES = {
@@ -54,10 +55,11 @@ export function describeHabitat({ mainHabitat, habitats = [], maxElevationM }: T
   );
 }
 
-export function describeRange({ taxonGroup, traits: { regions } }: Taxon): string | null {
+export function describeRange({ taxonGroup, traits: { regions, migration } }: Taxon): string | null {
   if (!regions) return null;
   // The birds' source lists breeding ranges, and a migrant winters outside them.
-  return `It ${taxonGroup === 'bird' ? 'breeds in' : 'is native to'} ${joinPhrases(regions)}.`;
+  const mayMigrate = taxonGroup === 'bird' && migration !== 'resident' && migration !== 'altitudinal';
+  return `It ${mayMigrate ? 'breeds in' : 'is found in'} ${joinPhrases(regions)}.`;
 }
 
 export function describeActivity(activity: Traits['activity']): string | null {

@@ -30,23 +30,28 @@ const CONSERVATION_STATUSES: Record<NonNullable<Traits['iucnCategory']>, string>
   DD: 'Data Deficient: there are too few records to judge its risk of extinction',
 };
 
+/** A single value from a table is a mean or a lone record, so it reads "about 14 days". */
+function formatEstimatedCount(range: Range, singular: string, plural?: string): string {
+  return `${range[0] === range[1] ? 'about ' : ''}${formatCount(range, singular, plural)}`;
+}
+
 function describeLitter({ broodSize, gestationDays }: Traits): string {
   const litter = !broodSize
     ? 'live young'
     : broodSize[1] === 1
       ? 'a single young'
-      : `${formatCount(broodSize, 'young', 'young')} at a time`;
+      : `${formatEstimatedCount(broodSize, 'young', 'young')} at a time`;
   if (!gestationDays) return `The female gives birth to ${litter}.`;
   const [duration, unit] =
     gestationDays < 90 ? [gestationDays, 'day'] : [gestationDays / DAYS_PER_MONTH, 'month'];
-  return `The female gives birth to ${litter}, after a pregnancy of about ${formatCount([duration, duration], unit)}.`;
+  return `The female gives birth to ${litter}, after a pregnancy of ${formatEstimatedCount([duration, duration], unit)}.`;
 }
 
 function describeClutch(broodSize: Range, incubationDays: Range | undefined): string {
   const isSingleEgg = broodSize[1] === 1;
   const clutch = `lays ${isSingleEgg ? 'a single egg' : formatCount(broodSize, 'egg')}`;
   if (!incubationDays) return clutch;
-  return `${clutch}, which ${isSingleEgg ? 'hatches' : 'hatch'} after ${formatCount(incubationDays, 'day')}`;
+  return `${clutch}, which ${isSingleEgg ? 'hatches' : 'hatch'} after ${formatEstimatedCount(incubationDays, 'day')}`;
 }
 
 export function describeBreeding(traits: Traits): string | null {

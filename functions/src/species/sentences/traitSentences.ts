@@ -15,7 +15,7 @@ import { getTraitTips } from './traitTips';
 type TraitDescriber = (taxon: Taxon, profileTraits?: SpeciesProfile['traits']) => string | string[] | null;
 
 const VENOM_CAUTION =
-  'This species is venomous. Keep well back, never try to handle it, and get emergency medical help after any bite.';
+  'This species is venomous. Keep well back, never try to handle it, and get medical help at once after any bite.';
 
 const DESCRIBERS: Partial<Record<ContentTopic, TraitDescriber>> = {
   size: describeSize,

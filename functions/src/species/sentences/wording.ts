@@ -5,7 +5,7 @@ const listFormat = new Intl.ListFormat('en-GB');
 export const FOOD_NAMES: Record<Food, string> = {
   invertebrates: 'invertebrates',
   vertebrates: 'small vertebrates',
-  birdsAndMammals: 'mammals or birds',
+  birdsAndMammals: 'warm-blooded prey',
   reptilesAndAmphibians: 'reptiles or amphibians',
   fish: 'fish',
   carrion: 'carrion',
@@ -66,8 +66,8 @@ export function formatCount([minimum, maximum]: Range, singular: string, plural 
 }
 
 function createToken(value: number | Range, unit: string, divisor: number): string {
-  // A mean from a table has more digits than it deserves; a profile's range is already rounded.
-  const precision = typeof value === 'number' ? 2 : 3;
+  // A table's value has more digits than it deserves. A range of whole numbers is already rounded.
+  const precision = Array.isArray(value) && value.every(Number.isInteger) ? 3 : 2;
   const values = [value].flat().map((bound) => Number((bound / divisor).toPrecision(precision)));
   return `{${[...new Set(values)].join('-')} ${unit}}`;
 }
