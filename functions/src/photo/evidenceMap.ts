@@ -1,0 +1,55 @@
+import { clamp, containsPoint, getEnclosingBox, type Box, type Point } from './geometry';
+import type { ActivationMap, ClassScore } from './photoClassifier';
+import { findMaximum } from './pixelModel';
+
+export const EVIDENCE_GRID_SIDE = 64;
+/** The number of an answer's likeliest classes whose activation maps are combined. */
+const EVIDENCE_CLASS_COUNT = 3;
+
+/** The evidence for one answer, from 0 to 1, on a grid of `EVIDENCE_GRID_SIDE` cells a side. */
+export type EvidenceMap = ActivationMap;
+
+/** Maps `baseline` and all below it to 0, and the peak to 1. */
+function normalizeValues(values: Float32Array, baseline: number): Float32Array {
+  const range = findMaximum(values).value - baseline;
+  return values.map((value) => (range > 0 ? Math.max(0, value - baseline) / range : 0));
+}
+
+/** Interpolates bilinearly between cell centres. A point outside the map's view has no evidence. */
+export function sampleMap({ view, values }: ActivationMap, point: Point): number {
+  if (!containsPoint(view, point)) return 0;
+  const side = Math.sqrt(values.length);
+  const x = clamp(((point.x - view.x) / view.w) * side - 0.5, 0, side - 1);
+  const y = clamp(((point.y - view.y) / view.h) * side - 0.5, 0, side - 1);
+  const interpolateRow = (row: number) =>
+    (values[row * side + Math.floor(x)] ?? 0) * (1 - (x % 1)) +
+    (values[row * side + Math.ceil(x)] ?? 0) * (x % 1);
+  return interpolateRow(Math.floor(y)) * (1 - (y % 1)) + interpolateRow(Math.ceil(y)) * (y % 1);
+}
+
+/** Returns the centre of the cell at `index` in a square grid of `side` cells over `view`. */
+export function getCellCentre(view: Box, side: number, index: number): Point {
+  return {
+    x: view.x + (view.w * ((index % side) + 0.5)) / side,
+    y: view.y + (view.h * (Math.floor(index / side) + 0.5)) / side,
+  };
+}
+
+/** Adds up the class activation maps of the likeliest of `classScores`, each weighted by its probability. */
+export function computeEvidenceMap(classScores: ClassScore[]): EvidenceMap {
+  const maps = classScores
+    .toSorted((first, second) => second.probability - first.probability)
+    .slice(0, EVIDENCE_CLASS_COUNT)
+    .map(({ probability, computeActivationMap }) => {
+      const { view, values } = computeActivationMap();
+      // The median cell stands for the background.
+      const median = values.toSorted()[values.length >> 1] ?? 0;
+      return { view, values: normalizeValues(values, median), probability };
+    });
+  const view = getEnclosingBox(maps.map((map) => map.view));
+  const values = new Float32Array(EVIDENCE_GRID_SIDE ** 2).map((_, index) => {
+    const point = getCellCentre(view, EVIDENCE_GRID_SIDE, index);
+    return maps.reduce((sum, map) => sum + map.probability * sampleMap(map, point), 0);
+  });
+  return { view, values: normalizeValues(values, 0) };
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import type { IdentifyPhotoResponse, RangeHint } from '@fernlark/contract';
+import type { RankingDependencies } from '@fernlark/functions/src/identification/ranking';
+import { selectAnswers } from './answerSelection';
+import { createFeatureMarks } from './featureMarks';
+import { hasKeypoints } from './markLabels';
+import type { PhotoClassifier } from './photoClassifier';
+import { decodeImage } from './rgbImage';
+
+export interface PhotoIdentifierDependencies extends RankingDependencies {
+  classifier: PhotoClassifier;
+}
+
+export type PhotoIdentifier = (image: Buffer, rangeHint: RangeHint | null) => Promise<IdentifyPhotoResponse>;
+
+/** The identifier rejects with an `ApiError` for an invalid or oversized image. It keeps no state between calls. */
+export function createPhotoIdentifier({
+  classifier,
+  rangeModel,
+  catalog,
+}: PhotoIdentifierDependencies): PhotoIdentifier {
+  return async (imageBytes, rangeHint) => {
+    const image = await decodeImage(imageBytes);
+    const { scores, locateKeypoints } = await classifier.classifyPhoto(image);
+    const answers = await selectAnswers(scores, rangeHint, rangeModel);
+    const keypoints = answers[0] && hasKeypoints(answers[0].taxon.taxonGroup) ? await locateKeypoints() : [];
+
+    const response: IdentifyPhotoResponse = { candidates: [], featureMarks: [] };
+    for (const answer of answers) {
+      const species = await catalog.getSpecies(answer.label);
+      // Two labels can be synonyms of one accepted species.
+      if (response.candidates.some(({ scientificName }) => scientificName === species.scientificName))
+        continue;
+      const { confidence, isUnusualHere } = answer;
+      const id = randomUUID();
+      const rank = response.candidates.length + 1;
+      response.candidates.push({
+        ...species,
+        id,
+        rank,
+        confidence,
+        isUnusualHere,
+        startSec: null,
+        endSec: null,
+      });
+      response.featureMarks.push(...createFeatureMarks(id, answer, image, keypoints));
+    }
+    return response;
+  };
+}
