@@ -22,9 +22,10 @@ export function createToneWav(): Buffer {
   );
 }
 
-export function createNoiseImage(): Promise<Buffer> {
-  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
-  return sharp({ create: { width: 320, height: 240, channels: 3, background: 'grey', noise } })
+/** Returns a JPEG of a white square on a green background. */
+export function createSquareImage(): Promise<Buffer> {
+  return sharp({ create: { width: 100, height: 100, channels: 3, background: 'white' } })
+    .extend({ top: 70, bottom: 70, left: 110, right: 110, background: 'green' })
     .jpeg()
     .toBuffer();
 }
