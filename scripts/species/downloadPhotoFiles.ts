@@ -14,13 +14,12 @@ export interface PhotoDownloadSettings {
   /** The pause after each request. */
   requestIntervalMs: number;
   log: (message: string) => void;
-  signal?: AbortSignal;
 }
 
 export interface PhotoDownloadResult {
   savedCount: number;
   failures: { file: string; reason: string }[];
-  /** True when the download gave up or was aborted before it had tried every photo. */
+  /** True when the download gave up before it had tried every photo. */
   isInterrupted: boolean;
 }
 
@@ -45,21 +44,19 @@ class HttpStatusError extends Error {
 /** Waits and tries again when the host answers 429, for as long as its Retry-After header asks. */
 async function fetchThumbnail(
   photo: CommonsPhoto,
-  { commonsUrl, signal }: PhotoDownloadSettings,
+  { commonsUrl }: PhotoDownloadSettings,
 ): Promise<ArrayBuffer> {
   const url = `${commonsUrl}/wiki/Special:FilePath/${encodeURIComponent(photo.file)}?width=${THUMBNAIL_WIDTH_PIXELS}`;
   for (let attempt = 1; ; attempt++) {
     const response = await fetch(url, {
       headers: { 'User-Agent': USER_AGENT },
-      signal: AbortSignal.any([AbortSignal.timeout(REQUEST_TIMEOUT_MS), ...(signal ? [signal] : [])]),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (response.ok) return response.arrayBuffer();
     await response.body?.cancel();
     if (response.status !== 429 || attempt === MAX_ATTEMPT_COUNT) throw new HttpStatusError(response.status);
     const retrySeconds = Number(response.headers.get('retry-after') ?? Number.NaN);
-    await setTimeout((Number.isNaN(retrySeconds) ? DEFAULT_RETRY_SECONDS : retrySeconds) * 1000, undefined, {
-      signal,
-    });
+    await setTimeout((Number.isNaN(retrySeconds) ? DEFAULT_RETRY_SECONDS : retrySeconds) * 1000);
   }
 }
 
@@ -80,7 +77,7 @@ export async function downloadPhotoFiles(
   photos: CommonsPhoto[],
   settings: PhotoDownloadSettings,
 ): Promise<PhotoDownloadResult> {
-  const { photoDirectory, mirrorDirectory, log, signal } = settings;
+  const { photoDirectory, mirrorDirectory, log } = settings;
   const usesMirror = existsSync(mirrorDirectory);
   const result: PhotoDownloadResult = { savedCount: 0, failures: [], isInterrupted: false };
   let consecutiveFailureCount = 0;
@@ -90,8 +87,7 @@ export async function downloadPhotoFiles(
     const filePath = getBundledPhotoPath(photoDirectory, photo);
     const mirrorPath = usesMirror && photo.mirrorFile && path.join(mirrorDirectory, photo.mirrorFile);
     if (existsSync(filePath) || (usesMirror && !mirrorPath)) continue;
-    if (signal?.aborted || consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT)
-      return { ...result, isInterrupted: true };
+    if (consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) return { ...result, isInterrupted: true };
     try {
       // The rename keeps an interrupted run from leaving a partial photo under the final name.
       await writeFile(

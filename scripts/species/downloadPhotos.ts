@@ -2,19 +2,11 @@ import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatal
 import { ASSET_DIRECTORIES, PHOTO_MIRROR_DIRECTORY } from './directories';
 import { downloadPhotoFiles, type PhotoDownloadResult } from './downloadPhotoFiles';
 
-interface PhotoDownloadOptions {
-  /** `profiled` limits the download to the species that have a written profile. */
-  scope: 'profiled' | 'all';
-  log?: (message: string) => void;
-  signal?: AbortSignal;
-}
-
-/** Fills the photo directory, commonest species first. A photo that fails is reported in the result, not thrown. */
-export async function downloadPhotos({
-  scope,
-  log = console.log,
-  signal,
-}: PhotoDownloadOptions): Promise<PhotoDownloadResult> {
+/**
+ * Fills the photo directory, commonest species first. The `profiled` scope covers only the species that have a
+ * written profile. A photo that fails is reported in the result, not thrown.
+ */
+export async function downloadPhotos(scope: 'profiled' | 'all'): Promise<PhotoDownloadResult> {
   const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
   const photos = catalog.taxa
     .filter((taxon) => scope === 'all' || catalog.hasProfile(taxon))
@@ -25,7 +17,6 @@ export async function downloadPhotos({
     mirrorDirectory: PHOTO_MIRROR_DIRECTORY,
     commonsUrl: 'https://commons.wikimedia.org',
     requestIntervalMs: 500,
-    log,
-    signal,
+    log: console.log,
   });
 }

@@ -2,9 +2,7 @@ import { parseArgs } from 'node:util';
 import { downloadPhotos } from './downloadPhotos';
 
 const { values } = parseArgs({ options: { profiled: { type: 'boolean' } } });
-const { savedCount, failures, isInterrupted } = await downloadPhotos({
-  scope: values.profiled ? 'profiled' : 'all',
-});
+const { savedCount, failures, isInterrupted } = await downloadPhotos(values.profiled ? 'profiled' : 'all');
 
 for (const { file, reason } of failures) console.error(`${file}: ${reason}`);
 console.log(`Saved ${savedCount} new species photos; ${failures.length} failed.`);

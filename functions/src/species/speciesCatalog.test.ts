@@ -331,10 +331,10 @@ describe('searchSpecies', () => {
   it('ranks whole words before prefixes before substrings, and common species first', async () => {
     expect(await searchNames('owl')).toEqual([
       'Tawny Owl',
-      'True Owl',
       'Great Grey Owl',
       'Spotted Owlet',
       'Annobón Scops-Owl',
+      'True Owl',
       'Helmeted Guineafowl',
     ]);
   });

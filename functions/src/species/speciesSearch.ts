@@ -9,7 +9,7 @@ const MATCH_SCORES = { wholeName: 400, wholeWords: 240, wordPrefix: 200, substri
 const NAME_START_BONUS = 5;
 const SECONDARY_NAME_PENALTY = 50;
 const PROFILE_BONUS = 30;
-/** The commonness assumed for a profiled taxon that the source of commonness lacks. */
+/** The commonness assumed for a profiled species that the source of commonness lacks. */
 const PROFILED_COMMONNESS = 95;
 
 interface SearchEntry {
@@ -22,7 +22,8 @@ interface SearchEntry {
 }
 
 function createEntries(taxon: Taxon, hasProfile: boolean): SearchEntry[] {
-  const popularity = hasProfile
+  const isProfiledSpecies = hasProfile && taxon.rank === 'species';
+  const popularity = isProfiledSpecies
     ? (taxon.commonness || PROFILED_COMMONNESS) + PROFILE_BONUS
     : taxon.commonness;
   const names = [taxon.commonName, taxon.scientificName, ...taxon.otherCommonNames, ...taxon.synonyms];

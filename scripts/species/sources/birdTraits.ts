@@ -1,6 +1,13 @@
 import type { Food, Habitat, Nest, Stratum, Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { createDietTraits } from './sharedTraits';
-import { parseQuantity, parseRange, splitCell, toOptionalList, type SourceRow } from './sourceFiles';
+import {
+  parseNarrowRange,
+  parseQuantity,
+  parseRange,
+  splitCell,
+  toOptionalList,
+  type SourceRow,
+} from './sourceFiles';
 
 export interface BirdRows {
   birdbase: SourceRow | undefined;
@@ -37,6 +44,8 @@ const HABITAT_COLUMNS: Record<string, Habitat> = {
   se: 'sea',
 };
 const MAX_HABITAT_COUNT = 3;
+/** A lower limit is the height of an island, or a value in kilometres. */
+const MIN_ELEVATION_LIMIT_M = 200;
 
 const STRATUM_COLUMNS: Record<string, Stratum> = {
   'ForStrat-watbelowsurf': 'underwater',
@@ -48,6 +57,20 @@ const STRATUM_COLUMNS: Record<string, Stratum> = {
   'ForStrat-aerial': 'air',
 };
 const MIN_STRATUM_PERCENT = 40;
+
+/** EltonTraits flags few of the night-active members of these families, so a missing flag says nothing. */
+const PARTLY_NOCTURNAL_FAMILIES = [
+  'Ardeidae',
+  'Burhinidae',
+  'Caprimulgidae',
+  'Glareolidae',
+  'Hydrobatidae',
+  'Procellariidae',
+  'Rallidae',
+  'Rostratulidae',
+  'Scolopacidae',
+  'Strigidae',
+];
 
 const NESTS: Record<string, Nest> = {
   BU: 'burrow',
@@ -96,11 +119,12 @@ function getHabitatTraits(birdbase: SourceRow): Traits {
     .sort(([first], [second]) => Number(birdbase(first)) - Number(birdbase(second)))
     .slice(0, MAX_HABITAT_COUNT)
     .map(([, habitat]) => habitat);
+  const maxElevationM = parseQuantity(birdbase('normmax')) ?? 0;
   const livesInland = mainHabitat !== 'sea' && mainHabitat !== 'coast';
   return {
     mainHabitat,
     habitats: toOptionalList(otherHabitats),
-    maxElevationM: livesInland ? parseQuantity(birdbase('normmax')) : undefined,
+    maxElevationM: livesInland && maxElevationM >= MIN_ELEVATION_LIMIT_M ? maxElevationM : undefined,
   };
 }
 
@@ -112,6 +136,11 @@ function getStrata(elton: SourceRow): Stratum[] | undefined {
       .sort(([first], [second]) => Number(elton(second)) - Number(elton(first)))
       .map(([, stratum]) => stratum),
   );
+}
+
+function getActivity(elton: SourceRow): Traits['activity'] {
+  if (elton('Nocturnal') === '1') return 'nocturnal';
+  return PARTLY_NOCTURNAL_FAMILIES.includes(elton('BLFamilyLatin')) ? undefined : 'diurnal';
 }
 
 function getNest(birdbase: SourceRow): Nest | undefined {
@@ -175,7 +204,7 @@ export function getBirdTraits(rows: BirdRows): Traits {
   const commonTraits: Traits = {
     massG: getMass(rows),
     strata: elton && getStrata(elton),
-    activity: elton && (elton('Nocturnal') === '1' ? 'nocturnal' : 'diurnal'),
+    activity: elton && getActivity(elton),
   };
   if (!birdbase) return commonTraits;
 
@@ -189,7 +218,7 @@ export function getBirdTraits(rows: BirdRows): Traits {
     migration: getMigration(birdbase, avonet),
     nest,
     broodSize: parseRange(birdbase('clutch_min'), birdbase('clutch_max')),
-    incubationDays: parseRange(birdbase('incu1'), birdbase('incu2')),
+    incubationDays: parseNarrowRange(birdbase('incu1'), birdbase('incu2')),
     isFlightless: birdbase('flightlessness') === 'Yes' || undefined,
   };
 }

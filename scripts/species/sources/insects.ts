@@ -1,5 +1,11 @@
 import type { Habitat } from '@fernlark/functions/src/species/traitsSchema';
-import { parseQuantity, parseRange, readSourceRows, toOptionalList, type SourceRow } from './sourceFiles';
+import {
+  parseQuantity,
+  parseNarrowRange,
+  readSourceRows,
+  toOptionalList,
+  type SourceRow,
+} from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 const HOST_PLANT_NAMES: Record<string, string> = {
@@ -52,7 +58,7 @@ function loadButterflies(): SourceSpecies[] {
     family: row('Family'),
     order: 'Lepidoptera',
     traits: {
-      wingspanCm: parseRange(...WINGSPAN_COLUMNS.map(row)),
+      wingspanCm: parseNarrowRange(...WINGSPAN_COLUMNS.map(row)),
       hostPlants: HOST_PLANT_NAMES[row('SoleHostplantFamily') || row('PrimaryHostplantFamily')],
     },
   }));

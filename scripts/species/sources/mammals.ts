@@ -30,6 +30,10 @@ const STRATA: Record<string, Stratum[]> = {
 const OBSERVED = 'ABC';
 const MAX_UNSPECIFIED_PERCENT = 20;
 
+/** Length in cm over the cube root of mass in g: about 2.5 for a hedgehog and 5 for a weasel. */
+const MIN_SLENDERNESS = 2.2;
+const MAX_SLENDERNESS = 5.4;
+
 function getActivity(elton: SourceRow): Traits['activity'] {
   if (elton('Activity-Certainty') !== OBSERVED) return undefined;
   const isNocturnal = elton('Activity-Nocturnal') === '1';
@@ -48,12 +52,20 @@ function getEltonTraits(elton: SourceRow): Traits {
   };
 }
 
+/** Some of COMBINE's lengths include the tail or belong to a newborn. */
+function hasPlausibleBuild(massG: number, lengthCm: number): boolean {
+  const slenderness = lengthCm / Math.cbrt(massG);
+  return slenderness >= MIN_SLENDERNESS && slenderness <= MAX_SLENDERNESS;
+}
+
 function getCombineTraits(combine: SourceRow): Traits {
+  const massG = parseQuantity(combine('adult_mass_g'));
+  const lengthCm = parseQuantity(combine('adult_body_length_mm'), 0.1);
   const litterSize = parseQuantity(combine('litter_size_n'));
   const bearsLiveYoung = litterSize !== undefined && combine('order') !== 'Monotremata';
   return {
-    massG: parseQuantity(combine('adult_mass_g')),
-    lengthCm: parseQuantity(combine('adult_body_length_mm'), 0.1),
+    massG,
+    lengthCm: massG && lengthCm && hasPlausibleBuild(massG, lengthCm) ? lengthCm : undefined,
     ...(bearsLiveYoung && {
       bearsLiveYoung,
       // The table holds a mean: 1.1 is a single young, and 3.5 is three or four.

@@ -41,6 +41,12 @@ export function parseRange(...cells: string[]): Range | undefined {
   return bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined;
 }
 
+/** For a quantity that varies little within a species. Bounds further apart than a factor of two hold a typing error. */
+export function parseNarrowRange(...cells: string[]): Range | undefined {
+  const range = parseRange(...cells);
+  return range && range[1] <= 2 * range[0] ? range : undefined;
+}
+
 export function splitCell(cell: string | undefined, separator: string): string[] {
   return (cell ?? '')
     .split(separator)

@@ -55,11 +55,8 @@ export function describeHabitat({ mainHabitat, habitats = [], maxElevationM }: T
   );
 }
 
-export function describeRange({ taxonGroup, traits: { regions, migration } }: Taxon): string | null {
-  if (!regions) return null;
-  // The birds' source lists breeding ranges, and a migrant winters outside them.
-  const mayMigrate = taxonGroup === 'bird' && migration !== 'resident' && migration !== 'altitudinal';
-  return `It ${mayMigrate ? 'breeds in' : 'is found in'} ${joinPhrases(regions)}.`;
+export function describeRange({ regions }: Traits): string | null {
+  return regions ? `It is found in ${joinPhrases(regions)}.` : null;
 }
 
 export function describeActivity(activity: Traits['activity']): string | null {

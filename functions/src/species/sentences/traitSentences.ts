@@ -21,7 +21,7 @@ const DESCRIBERS: Partial<Record<ContentTopic, TraitDescriber>> = {
   size: describeSize,
   diet: ({ traits }) => describeDiet(traits),
   habitat: ({ traits }) => describeHabitat(traits),
-  range: describeRange,
+  range: ({ traits }) => describeRange(traits),
   behaviour: describeBehaviour,
   activity: ({ traits }, profileTraits) => describeActivity(profileTraits?.activity ?? traits.activity),
   migration: ({ traits }) => describeMigration(traits),
