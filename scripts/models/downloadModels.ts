@@ -1,10 +1,9 @@
 import path from 'node:path';
-import { getAssetDirectories } from '@fernlark/functions/src/assetDirectories';
+import { ASSET_DIRECTORIES, REPOSITORY_DIRECTORY } from '../repositoryPaths';
 import { downloadModelFiles, type ModelFailure } from './downloadModelFiles';
 import { MODEL_FILES } from './modelManifest';
 
-const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '..', '..');
-const { modelDirectory } = getAssetDirectories(path.join(REPOSITORY_DIRECTORY, 'functions'));
+const { modelDirectory } = ASSET_DIRECTORIES;
 
 /** Fills the model directory, with progress on stdout. Returns the files that failed; see `formatModelFailures`. */
 export async function downloadModels(): Promise<ModelFailure[]> {

@@ -1,4 +1,5 @@
 import type { ScoredLabel } from './label';
+import { areOverlapping } from './timeSpan';
 
 /** At this occurrence score and above, the prior leaves a score unchanged. */
 const EXPECTED_OCCURRENCE = 0.01;
@@ -26,7 +27,7 @@ function getAbsence(occurrence: number | null): number {
 
 /** Two labels compete unless they explain separate parts of a recording. */
 function areCompeting({ span: first }: ScoredLabel, { span: second }: ScoredLabel): boolean {
-  return !first || !second || (first.startSec < second.endSec && second.startSec < first.endSec);
+  return !first || !second || areOverlapping(first, second);
 }
 
 /**

@@ -12,7 +12,7 @@ export interface SoundClassifier {
   classes: SoundClass[];
   /**
    * Returns an independent score from 0 to 1 for each of `classes`.
-   * `samples` holds `WINDOW_SAMPLE_COUNT` mono samples at `MODEL_SAMPLE_RATE`. Calls may overlap.
+   * `samples` holds up to `WINDOW_SAMPLE_COUNT` mono samples at `MODEL_SAMPLE_RATE`. Calls may overlap.
    */
   classifyWindow: (samples: Float32Array) => Promise<Float32Array>;
 }

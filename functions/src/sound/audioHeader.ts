@@ -1,0 +1,29 @@
+import { ADTS, BufferSource, FLAC, Input, MATROSKA, MP3, MP4, OGG, QTFF, WAVE, WEBM } from 'mediabunny';
+
+export interface AudioHeader {
+  durationSec: number;
+  sampleRate: number;
+  channelCount: number;
+}
+
+/**
+ * Reads the container without decoding audio. The duration comes from packet timestamps, because a browser's
+ * MediaRecorder writes none. Throws if `audio` is not a readable audio file.
+ */
+export async function readAudioHeader(audio: Buffer): Promise<AudioHeader> {
+  const input = new Input({
+    source: new BufferSource(audio),
+    formats: [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS],
+  });
+  try {
+    const track = await input.getPrimaryAudioTrack();
+    if (!track) throw new Error('The file has no audio track.');
+    return {
+      durationSec: (await track.computeDuration()) - Math.max(0, await track.getFirstTimestamp()),
+      sampleRate: await track.getSampleRate(),
+      channelCount: await track.getNumberOfChannels(),
+    };
+  } finally {
+    input.dispose();
+  }
+}

@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+import type { BackgroundSound, TaxonGroup } from '@fernlark/contract';
+import { createOnnxSession, importOnnxRuntime, resolveModelFile } from '@fernlark/functions/src/onnxSession';
+import { parse } from 'csv-parse/sync';
+import type { SoundClass, SoundClassifier } from './soundClassifier';
+
+export const BIRDNET_MODEL_FILE = 'BirdNET+_V3.0_Global_12K_FP16_pruned.onnx';
+const LABEL_FILE = 'BirdNET+_V3.0_Global_12K_Labels.csv';
+const THREAD_COUNT = 2;
+
+interface LabelRow {
+  scientific_name: string;
+  common_name: string;
+  taxon_group: string;
+}
+
+const TAXON_GROUP_BY_CLASS: Record<string, TaxonGroup> = {
+  Aves: 'bird',
+  Insecta: 'insect',
+  Amphibia: 'amphibian',
+  Mammalia: 'mammal',
+  Reptilia: 'reptile',
+  Actinopterygii: 'fish',
+};
+
+/** Keyed by a label's scientific name or, failing that, by its group. */
+const BACKGROUND_SOUND_BY_NAME: Record<string, BackgroundSound> = {
+  'Homo sapiens': 'voices',
+  Aircraft: 'traffic',
+  Boat: 'traffic',
+  Engine: 'traffic',
+  'Motor vehicle': 'traffic',
+  Siren: 'traffic',
+  Train: 'traffic',
+  'Vehicle horn': 'traffic',
+  Anthropogenic: 'noise',
+  Geophony: 'noise',
+  Music: 'music',
+};
+
+function createSoundClass(row: LabelRow): SoundClass {
+  const backgroundSound =
+    BACKGROUND_SOUND_BY_NAME[row.scientific_name] ?? BACKGROUND_SOUND_BY_NAME[row.taxon_group];
+  if (backgroundSound) return { kind: 'background', backgroundSound };
+  return {
+    kind: 'animal',
+    label: {
+      scientificName: row.scientific_name,
+      commonName: row.common_name,
+      taxonGroup: TAXON_GROUP_BY_CLASS[row.taxon_group] ?? 'other',
+    },
+  };
+}
+
+export async function loadBirdNetClassifier(modelDirectory: string): Promise<SoundClassifier> {
+  const labelTable = await readFile(resolveModelFile(modelDirectory, LABEL_FILE));
+  const classes = parse<LabelRow>(labelTable, { columns: true }).map(createSoundClass);
+  const session = await createOnnxSession(modelDirectory, BIRDNET_MODEL_FILE, {
+    intraOpNumThreads: THREAD_COUNT,
+  });
+  const { Tensor } = await importOnnxRuntime();
+
+  return {
+    classes,
+    async classifyWindow(samples) {
+      const input = new Tensor('float32', samples, [1, samples.length]);
+      const { predictions } = await session.run({ input }, ['predictions']);
+      return predictions?.data as Float32Array;
+    },
+  };
+}

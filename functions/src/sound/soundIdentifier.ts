@@ -1,0 +1,52 @@
+import type { IdentifySoundResponse, RangeHint } from '@fernlark/contract';
+import {
+  MIN_RELEVANT_SCORE,
+  rankCandidates,
+  type RankingDependencies,
+} from '@fernlark/functions/src/identification/ranking';
+import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
+import { computeActivity } from './activity';
+import { findBackgroundSound } from './backgroundSound';
+import { calibrateScore } from './calibration';
+import { findCallSpan } from './callSpan';
+import { denoiseSpectrogram } from './denoise';
+import { computeMelSpectrogram } from './melSpectrogram';
+import { readRecording } from './recording';
+import { MODEL_SAMPLE_RATE, type SoundClassifier } from './soundClassifier';
+import { detectSpecies } from './speciesDetection';
+import { renderSpectrogram } from './spectrogramImage';
+
+export interface SoundIdentifierDependencies extends RankingDependencies {
+  classifier: SoundClassifier;
+  catalog: Pick<SpeciesCatalog, 'getSpecies' | 'resolveLabel'>;
+}
+
+export type SoundIdentifier = (audio: Buffer, rangeHint: RangeHint | null) => Promise<IdentifySoundResponse>;
+
+export function createSoundIdentifier(dependencies: SoundIdentifierDependencies): SoundIdentifier {
+  const { classifier, catalog } = dependencies;
+
+  return async function identifySound(audio, rangeHint) {
+    const samples = await readRecording(audio);
+    const durationSec = samples.length / MODEL_SAMPLE_RATE;
+    const levels = denoiseSpectrogram(computeMelSpectrogram(samples));
+
+    // The image is encoded on another thread while the model runs.
+    const [spectrogramUrl, { windows, speciesScores }] = await Promise.all([
+      renderSpectrogram(levels),
+      detectSpecies(samples, computeActivity(levels), classifier),
+    ]);
+
+    const scoredLabels = speciesScores
+      .filter(({ score }) => score >= MIN_RELEVANT_SCORE)
+      .map((species) => ({
+        label: species.label,
+        score: calibrateScore(species.score, catalog.resolveLabel(species.label).commonness),
+        span: findCallSpan(species.windows, levels, durationSec),
+      }));
+    const candidates = await rankCandidates(scoredLabels, rangeHint, dependencies);
+    const backgroundSound =
+      candidates.length > 0 ? null : findBackgroundSound(samples, windows, classifier.classes);
+    return { candidates, durationSec, spectrogramUrl, backgroundSound };
+  };
+}
