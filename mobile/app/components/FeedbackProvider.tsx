@@ -1,0 +1,100 @@
+import { FeedbackContext, type ChoiceRequest, type Feedback } from '@fernlark/mobile/app/hooks/useFeedback';
+import { useServices } from '@fernlark/mobile/app/hooks/useServices';
+import { LAYOUT, RADIUS, SPACING } from '@fernlark/mobile/app/theme';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Sheet } from './Sheet';
+
+const MESSAGE_DURATION_MS = 4000;
+/** Clears the tab bar and the action bars. */
+const MESSAGE_BOTTOM_OFFSET = 68;
+
+interface OpenQuestion extends Omit<ChoiceRequest<string>, 'choices'> {
+  buttons: ButtonProps[];
+  dismiss: () => void;
+}
+
+function QuestionSheet({ title, message, buttons, dismissLabel, dismiss }: OpenQuestion) {
+  const { t } = useTranslation();
+  return (
+    <Sheet onDismiss={dismiss}>
+      <ScrollView contentContainerStyle={[LAYOUT.padded, styles.question]}>
+        <AppText role="heading" variant="large" isCentred>
+          {title}
+        </AppText>
+        {message && (
+          <AppText color="secondaryText" isCentred>
+            {message}
+          </AppText>
+        )}
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} />
+          ))}
+          <Button variant="text" label={dismissLabel ?? t('common.cancel')} onPress={dismiss} />
+        </View>
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+/** Hosts the question sheet and the message bar that `useFeedback` opens. */
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices().dependencies;
+  const [question, setQuestion] = useState<OpenQuestion | null>(null);
+  const [message, setMessage] = useState<string | null>(null);
+
+  const feedback = useMemo<Feedback>(
+    () => ({
+      askChoice: ({ choices, ...texts }) =>
+        new Promise((resolve) => {
+          const close: typeof resolve = (value) => {
+            setQuestion(null);
+            resolve(value);
+          };
+          const buttons = choices.map(({ value, ...button }) => ({ ...button, onPress: () => close(value) }));
+          Keyboard.dismiss();
+          setQuestion({ ...texts, buttons, dismiss: () => close(null) });
+        }),
+      showMessage: setMessage,
+      runAction(action, failureText = t('common.saveFailed')) {
+        new Promise((resolve) => resolve(action())).catch((error: unknown) => {
+          crashReporter.reportError(error, 'userAction');
+          setMessage(failureText);
+        });
+      },
+    }),
+    [crashReporter, t],
+  );
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {question && <QuestionSheet {...question} />}
+      {message !== null && (
+        <Snackbar
+          key={message}
+          visible
+          duration={MESSAGE_DURATION_MS}
+          onDismiss={() => setMessage(null)}
+          wrapperStyle={styles.messageAnchor}
+          style={styles.message}
+        >
+          <AppText color="surface">{message}</AppText>
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { paddingTop: SPACING.xl, paddingBottom: 0 },
+  buttons: { gap: SPACING.sm, marginTop: SPACING.xs },
+  messageAnchor: { bottom: MESSAGE_BOTTOM_OFFSET, pointerEvents: 'none' },
+  message: { borderRadius: RADIUS.button },
+});

@@ -1,0 +1,45 @@
+import { UPLOAD_IMAGE_SIDE_PIXELS } from '@fernlark/contract';
+import { readGalleryOrigin } from '@fernlark/mobile/app/datatypes/exif';
+import type { PhotoLibrary, PickedPhoto } from '@fernlark/mobile/app/dependencies';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const THUMBNAIL_SIDE_PIXELS = 320;
+const JPEG_QUALITY = 0.85;
+
+function toPickedPhoto({ assets }: ImagePicker.ImagePickerResult): PickedPhoto | null {
+  const asset = assets?.[0];
+  return asset ? { uri: asset.uri, origin: readGalleryOrigin(asset.exif ?? {}) } : null;
+}
+
+/** Encodes `image` again, which drops its metadata. `resize` also enlarges, and distorts when given both sides. */
+async function saveJpeg(image: ImageRef, maxSidePixels: number): Promise<string> {
+  const context = ImageManipulator.manipulate(image);
+  if (Math.max(image.width, image.height) > maxSidePixels) {
+    context.resize(image.width >= image.height ? { width: maxSidePixels } : { height: maxSidePixels });
+  }
+  const resizedImage = await context.renderAsync();
+  const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  return uri;
+}
+
+export const devicePhotoLibrary: PhotoLibrary = {
+  // The system picker runs outside the app and needs no permission.
+  pickPhoto: async () =>
+    toPickedPhoto(await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', exif: true })),
+
+  async getInterruptedPick() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? toPickedPhoto(result) : null;
+  },
+
+  async preparePhoto(uri) {
+    // Rendering applies the EXIF orientation. The picker's own width and height can be 0.
+    const image = await ImageManipulator.manipulate(uri).renderAsync();
+    return {
+      aspectRatio: image.width / image.height,
+      uri: await saveJpeg(image, UPLOAD_IMAGE_SIDE_PIXELS),
+      thumbnailUri: await saveJpeg(image, THUMBNAIL_SIDE_PIXELS),
+    };
+  },
+};

@@ -1,0 +1,100 @@
+import { AppText } from '@fernlark/mobile/app/components/AppText';
+import { SpotIllustration } from '@fernlark/mobile/app/components/artwork/SpotIllustration';
+import { Notice } from '@fernlark/mobile/app/components/Notice';
+import { MAX_CHAT_MESSAGE_COUNT, type ChatMessage } from '@fernlark/mobile/app/datatypes/chatMessage';
+import type { IdentifiedFind } from '@fernlark/mobile/app/datatypes/find';
+import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
+import { useLeaveGuard } from '@fernlark/mobile/app/hooks/useLeaveGuard';
+import { useIsOnline, useServices } from '@fernlark/mobile/app/hooks/useServices';
+import { LAYOUT } from '@fernlark/mobile/app/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Composer } from './Composer';
+import { MessageBubble } from './MessageBubble';
+
+export function Conversation({ find, messages }: { find: IdentifiedFind; messages: ChatMessage[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { chat } = useServices();
+  const { askChoice, runAction } = useFeedback();
+  const isOnline = useIsOnline();
+  const scrollRef = useRef<ScrollView>(null);
+  const [draft, setDraft] = useState('');
+  const isFull = messages.length >= MAX_CHAT_MESSAGE_COUNT;
+  const canRetry = isOnline && !messages.some(({ state }) => state === 'sending');
+
+  const leave = useLeaveGuard(draft.trim() !== '', () =>
+    runAction(async () => {
+      const discard = { value: 'discard', label: t('common.discard'), variant: 'danger' } as const;
+      const choice = await askChoice({
+        title: t('chat.discardDraft'),
+        choices: [discard],
+        dismissLabel: t('save.stay'),
+      });
+      if (choice) leave(() => navigation.goBack());
+    }),
+  );
+
+  function sendMessage(message: ChatMessage): void {
+    runAction(() => chat.sendMessage(find, message));
+  }
+
+  function sendDraft(): void {
+    setDraft('');
+    runAction(() =>
+      chat.sendMessage(find, chat.createQuestion(find.id, draft)).catch((error: unknown) => {
+        setDraft(draft);
+        throw error;
+      }),
+    );
+  }
+
+  const scrollToEnd = () => messages.length > 0 && scrollRef.current?.scrollToEnd({ animated: false });
+  return (
+    <>
+      <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[LAYOUT.padded, styles.growing]}
+      >
+        <AppText variant="caption" color="secondaryText" isCentred>
+          {t('chat.aiNote')}
+        </AppText>
+        {messages.length === 0 && (
+          <View style={[LAYOUT.centred, LAYOUT.padded, styles.growing]}>
+            <SpotIllustration name="chat" size={148} />
+            <AppText color="secondaryText" isCentred>
+              {t('chat.invitation')}
+            </AppText>
+          </View>
+        )}
+        {messages.map((message) => (
+          <MessageBubble
+            key={message.id}
+            message={message}
+            canRetry={canRetry}
+            onRetry={() => sendMessage(message)}
+          />
+        ))}
+      </ScrollView>
+      {!isOnline && <Notice icon="cloud-off-outline" text={t('chat.offline')} />}
+      {isFull && (
+        <Notice icon="information-outline" text={t('chat.full', { limit: MAX_CHAT_MESSAGE_COUNT })} />
+      )}
+      <Composer
+        draft={draft}
+        onDraftChange={setDraft}
+        isEditable={isOnline && !isFull}
+        canSend={canRetry && !isFull}
+        onSendDraft={sendDraft}
+        onSendSuggestion={(question) => sendMessage(chat.createQuestion(find.id, question))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

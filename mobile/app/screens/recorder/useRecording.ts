@@ -1,0 +1,99 @@
+import { MAX_RECORDING_SECONDS, MIN_RECORDING_SECONDS } from '@fernlark/contract';
+import { useAppStateListener } from '@fernlark/mobile/app/hooks/useAppStateListener';
+import { useServices } from '@fernlark/mobile/app/hooks/useServices';
+import { playLightHaptic } from '@fernlark/mobile/app/native/haptics';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+export const POLL_INTERVAL_MS = 100;
+/** A recorder can report that it is not recording for a moment after the start. */
+const START_GRACE_POLL_COUNT = 10;
+
+export interface Clip {
+  uri: string;
+  durationSec: number;
+}
+
+export type RecordingState =
+  | { phase: 'starting' | 'refused' | 'tooShort' | 'failed' | 'recording' | 'stopping' }
+  | { phase: 'finished'; clip: Clip };
+
+/** Records from the moment of mounting. The time limit, a call and the background all end it like Stop. */
+export function useRecording() {
+  const { dependencies } = useServices();
+  const { useAudioRecorder, crashReporter } = dependencies;
+  const recorder = useAudioRecorder();
+  const [state, setState] = useState<RecordingState>({ phase: 'starting' });
+  const [meter, setMeter] = useState({ durationSec: 0, levelsDb: [] as number[] });
+  const isRunning = useRef(false);
+  const isMounted = useRef(true);
+
+  function handleFailure(error: unknown): void {
+    crashReporter.reportError(error, 'recorder');
+    setState({ phase: 'failed' });
+  }
+
+  async function startRecording(): Promise<void> {
+    if (!(await recorder.requestPermission())) return setState({ phase: 'refused' });
+    if (!isMounted.current) return;
+    await recorder.start();
+    if (!isMounted.current) return void (await recorder.stop());
+    isRunning.current = true;
+    playLightHaptic();
+    setState({ phase: 'recording' });
+  }
+
+  async function stopRecording(): Promise<void> {
+    if (!isRunning.current) return;
+    isRunning.current = false;
+    // The recorder reports 0 once it has stopped, which it may have done by itself.
+    const durationSec = Math.max(meter.durationSec, recorder.getStatus().durationSec);
+    setState({ phase: 'stopping' });
+    const uri = await recorder.stop();
+    playLightHaptic();
+    setState(
+      durationSec < MIN_RECORDING_SECONDS
+        ? { phase: 'tooShort' }
+        : { phase: 'finished', clip: { uri, durationSec } },
+    );
+  }
+
+  function restart(): void {
+    setMeter({ durationSec: 0, levelsDb: [] });
+    setState({ phase: 'starting' });
+  }
+
+  const stop = () => void stopRecording().catch(handleFailure);
+  const start = useEffectEvent(() => void startRecording().catch(handleFailure));
+
+  const poll = useEffectEvent(() => {
+    const { isRecording, durationSec, levelDb } = recorder.getStatus();
+    const wasInterrupted =
+      !isRecording && (meter.durationSec > 0 || meter.levelsDb.length >= START_GRACE_POLL_COUNT);
+    if (wasInterrupted || durationSec >= MAX_RECORDING_SECONDS) return stop();
+    setMeter(({ levelsDb }) => ({ durationSec, levelsDb: [...levelsDb, levelDb] }));
+  });
+
+  useEffect(() => {
+    if (state.phase === 'starting') start();
+    if (state.phase !== 'recording') return;
+    const timer = setInterval(() => poll(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [state.phase]);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  useAppStateListener((appState) => {
+    // Both systems would pause the recorder and splice the clip on return.
+    if (appState === 'background') stop();
+    if (appState === 'active' && state.phase === 'refused') {
+      recorder.hasPermission().then((isGranted) => isGranted && restart(), handleFailure);
+    }
+  });
+
+  return { state, ...meter, stop, restart };
+}
