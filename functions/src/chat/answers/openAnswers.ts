@@ -1,0 +1,52 @@
+import type { Turn } from '@fernlark/functions/src/chat/conversation';
+import { getNounPhrase } from '@fernlark/functions/src/chat/subject';
+import { CONTENT_TOPICS } from '@fernlark/functions/src/chat/topicPlan';
+import type { AnswerContext } from './answerContext';
+import { countKeywords, getQuestionKeywords } from './sentenceRetrieval';
+import {
+  getBestText,
+  joinParts,
+  listSentences,
+  presentSentences,
+  quoteSentences,
+  wasSaid,
+} from './sentences';
+
+/** Answers "tell me more" with a sentence that has not been said, on the same topic if one is left. */
+export function answerWithMore({ intent, subject }: Turn, context: AnswerContext): string {
+  const plan = context.content.topics.get(intent);
+  const mainTopics = plan?.sources.slice(0, 1) ?? [];
+  const nearTopics = [...mainTopics, ...(plan?.related ?? [])];
+  const sentence = [
+    // A generated sentence restates the written one, and the size has been given in other words.
+    ...listSentences(subject, mainTopics, context).filter(
+      ({ layer, group, topic }) => (layer === 'profile' || group?.rank === 'family') && topic !== 'size',
+    ),
+    ...[...nearTopics, ...CONTENT_TOPICS]
+      .filter((topic) => !mainTopics.includes(topic))
+      .flatMap((topic) => getBestText(subject, [topic], context)),
+  ].find((candidate) => !wasSaid(candidate, context));
+
+  if (!sentence)
+    return `That is everything I know about ${getNounPhrase(subject)}. You can also ask me about wildlife in general.`;
+  const staysOnTopic = nearTopics.includes(sentence.topic);
+  return joinParts(
+    !staysOnTopic && 'That is all I have on that, so here is something else.',
+    presentSentences([sentence], subject, context),
+  );
+}
+
+/** Answers a question that fits no intent, offering a sentence that shares most of its keywords. */
+export function answerUnknownQuestion(turn: Turn, context: AnswerContext): string {
+  const keywords = getQuestionKeywords(turn, context);
+  const [best] = listSentences(turn.subject, CONTENT_TOPICS, context)
+    .filter(({ group }) => !group)
+    .map((sentence) => ({ sentence, matchCount: countKeywords(sentence, keywords, context) }))
+    .filter(({ matchCount }) => matchCount > 0 && matchCount >= keywords.length / 2)
+    .sort((first, second) => second.matchCount - first.matchCount);
+
+  const name = getNounPhrase(turn.subject);
+  return best
+    ? `I am not sure about that, but this note on ${name} may help: ${quoteSentences([best.sentence], turn.subject)}`
+    : `I am not sure about that one. Try asking it another way, or ask me about the looks, voice, diet, habitat, breeding or migration of ${name}.`;
+}

@@ -1,0 +1,165 @@
+import type { ChatRequest } from '@fernlark/contract';
+import type { ChatContent } from './chatContent';
+import type { Subject } from './subject';
+import type { Mention } from './understanding/animalMentions';
+import { ANIMAL_PRONOUNS, isSelfContained } from './understanding/intentChoice';
+import type { QuestionReader, Reading } from './understanding/questionReader';
+
+/** A question with its references to earlier messages resolved. */
+export interface Turn {
+  intent: string;
+  words: string[];
+  subject: Subject;
+  /** A second animal that the question names, such as the one to compare with. */
+  otherSubject: Subject | null;
+  /** Whether the subject was named in the plural, which decides the pronoun that continues it. */
+  isPlural: boolean;
+  /** True when the answer must add to what was said about `intent`. */
+  wantsMore: boolean;
+}
+
+type PreviousTurnLoader = () => Promise<Turn | null>;
+
+const POSSESSIVES = new Set(['my', 'our']);
+/** After these words an animal is the object: "eat mice?", "bigger than a crow?". */
+const OBJECT_MARKERS = new Set(['eat', 'eats', 'than', 'versus', 'other']);
+/** The "it" of "is it true that" or "does it take" is no animal. */
+const DUMMY_PRONOUN =
+  /^it (is )?(true|take|takes|mean|(ok|safe|legal|illegal|normal|bad|possible) (to|for|if|that))\b/;
+/** In these intents the subject is a pronoun wherever it stands: "do cats eat it?". */
+const PRONOUN_FIRST_INTENTS = new Set(['predators', 'comparison', 'pet_danger', 'pet_injury']);
+/** After "does it eat mice?", "what about frogs?" changes the object and not the subject. */
+const OBJECT_INTENTS = new Set(['diet', 'predators', 'pet_danger', 'comparison']);
+
+function findPronounIndex(words: string[]): number {
+  return words.findIndex(
+    (word, index) => ANIMAL_PRONOUNS.has(word) && !DUMMY_PRONOUN.test(words.slice(index).join(' ')),
+  );
+}
+
+/** Returns the named animal that the question is about, or undefined when a pronoun or nothing stands for it. */
+function findSubjectMention({ intent, words, mentions }: Reading, ownSubject: Subject): Mention | undefined {
+  const pronounIndex = findPronounIndex(words);
+  const hasPronoun = pronounIndex >= 0;
+  const ownMention = mentions.find(({ subject }) => subject === ownSubject);
+  if (PRONOUN_FIRST_INTENTS.has(intent) && (hasPronoun || ownMention)) return ownMention;
+
+  return mentions.find(({ wordIndex, subject }) => {
+    const precedingWords = words.slice(Math.max(0, wordIndex - 2), wordIndex);
+    const isPet = precedingWords.some((word) => POSSESSIVES.has(word)) && subject !== ownSubject;
+    const isObject = intent !== 'predators' && precedingWords.some((word) => OBJECT_MARKERS.has(word));
+    const followsPronoun = hasPronoun && pronounIndex < wordIndex && subject !== ownSubject;
+    // "Animal" names no species, so the question stays on the conversation's own.
+    return subject && subject.taxon.rank !== 'phylum' && !isPet && !isObject && !followsPronoun;
+  });
+}
+
+/** "They" continues "foxes", and "it" continues "a fox"; any other pronoun returns to the find. */
+function continuesSubject(words: string[], previous: Turn): boolean {
+  const pronoun = words[findPronounIndex(words)] ?? '';
+  return (previous.isPlural ? ['they', 'them', 'their'] : ['it', 'its']).includes(pronoun);
+}
+
+function resolveFollowUp(reading: Reading, turn: Turn, previous: Turn, content: ChatContent): Turn {
+  if (reading.intent === 'more') {
+    const namesSubject = reading.mentions.length > 0 && turn.subject.taxon !== previous.subject.taxon;
+    return namesSubject ? { ...turn, intent: 'overview' } : { ...previous, words: [], wantsMore: true };
+  }
+  if (reading.intent === 'same_question') {
+    const changesObject = OBJECT_INTENTS.has(previous.intent) && previous.otherSubject !== null;
+    if (changesObject) {
+      const words =
+        previous.intent === 'diet' ? ['does', 'it', 'eat', ...reading.words.slice(-1)] : previous.words;
+      return { ...previous, words, otherSubject: turn.subject, wantsMore: false };
+    }
+    const intent = content.topics.has(previous.intent) ? previous.intent : 'overview';
+    return { ...turn, intent, words: previous.words };
+  }
+  const followUps: Partial<Record<string, string>> = content.topics.get(previous.intent)?.followUps ?? {};
+  const intent = followUps[reading.intent.replace('follow_up_', '')];
+  return intent
+    ? { ...previous, intent, words: reading.words, wantsMore: false }
+    : { ...previous, intent: getDefaultIntent(reading.intent), words: reading.words, wantsMore: false };
+}
+
+/** The meaning of a follow-up that has no earlier topic to continue. */
+function getDefaultIntent(intent: string): string {
+  const defaults: Partial<Record<string, string>> = {
+    more: 'highlight',
+    same_question: 'overview',
+    follow_up_where: 'habitat',
+  };
+  return defaults[intent] ?? 'unknown';
+}
+
+function isFollowUp(intent: string): boolean {
+  return intent === 'more' || intent === 'same_question' || intent.startsWith('follow_up_');
+}
+
+async function resolveReading(
+  reading: Reading,
+  ownSubject: Subject,
+  loadPreviousTurn: PreviousTurnLoader,
+  content: ChatContent,
+): Promise<Turn> {
+  const mention = findSubjectMention(reading, ownSubject);
+  const subject = mention?.subject ?? ownSubject;
+  const turn: Turn = {
+    intent: reading.intent,
+    words: reading.words,
+    subject,
+    otherSubject:
+      reading.mentions.find((other) => other.subject && other.subject !== subject)?.subject ?? null,
+    isPlural: mention?.isPlural ?? false,
+    wantsMore: false,
+  };
+  if (isFollowUp(reading.intent)) {
+    const previous = await loadPreviousTurn();
+    return previous
+      ? resolveFollowUp(reading, turn, previous, content)
+      : { ...turn, intent: getDefaultIntent(reading.intent) };
+  }
+  if (reading.intent === 'comparison') {
+    if (turn.otherSubject) return turn;
+    if (subject !== ownSubject) return { ...turn, subject: ownSubject, otherSubject: subject };
+    const previous = await loadPreviousTurn();
+    const otherSubject = previous?.subject === ownSubject ? previous.otherSubject : previous?.subject;
+    return { ...turn, otherSubject: otherSubject ?? null };
+  }
+  if (mention || !content.topics.has(reading.intent)) return turn;
+
+  const previous = await loadPreviousTurn();
+  return previous && continuesSubject(reading.words, previous)
+    ? { ...turn, subject: previous.subject, isPlural: previous.isPlural }
+    : turn;
+}
+
+/** Returns one turn for each question in `request.question`. Earlier messages are read only when needed. */
+export async function resolveTurns(
+  { question, messages }: ChatRequest,
+  ownSubject: Subject,
+  readQuestion: QuestionReader,
+  content: ChatContent,
+): Promise<Turn[]> {
+  const questions = [...messages.filter(({ role }) => role === 'user').map(({ text }) => text), question];
+
+  async function resolveMessage(index: number): Promise<Turn[]> {
+    const turns: Turn[] = [];
+    for (const reading of await readQuestion(questions[index] ?? '', ownSubject)) {
+      const loadPreviousTurn = async () => turns.at(-1) ?? findLastTopicTurn(index - 1);
+      turns.push(await resolveReading(reading, ownSubject, loadPreviousTurn, content));
+    }
+    return turns;
+  }
+
+  /** Skips small talk and refusals, so that "wow" does not end a topic. */
+  async function findLastTopicTurn(index: number): Promise<Turn | null> {
+    if (index < 0) return null;
+    const turn = (await resolveMessage(index)).findLast(
+      ({ intent }) => isSelfContained(intent) && !content.replies.has(intent),
+    );
+    return turn ?? findLastTopicTurn(index - 1);
+  }
+
+  return resolveMessage(questions.length - 1);
+}

@@ -1,0 +1,71 @@
+import type { ChatRequest } from '@fernlark/contract';
+import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
+import type { Taxon } from '@fernlark/functions/src/species/taxon';
+import pluralize from 'pluralize';
+import type { AnimalKind } from './chatContent';
+import { splitWords } from './understanding/questionText';
+
+/** The animal that an answer is about. */
+export interface Subject {
+  taxon: Taxon;
+  /** Without a breed: "Dog" for the label "Dog (Border Collie)". */
+  name: string;
+  breed: string | null;
+  /** Ids of the animal kinds that include it, and `domestic` or `dangerous` where those apply. */
+  kinds: Set<string>;
+}
+
+export interface SubjectFactory {
+  fromLabel(label: ChatRequest['species']): Subject;
+  fromTaxon(taxon: Taxon): Subject;
+  fromKind(kind: AnimalKind): Subject | null;
+}
+
+/** Returns "the Barn Owl" for a species and "hawks" for a wider group. */
+export function getNounPhrase({ name, taxon }: Subject): string {
+  if (taxon.rank === 'species') return `the ${name}`;
+  return name.toLowerCase().split(' or ').map(pluralize.plural).join(' and ');
+}
+
+export function fillName(template: string, subject: Subject): string {
+  return template.replaceAll('{name}', () => getNounPhrase(subject));
+}
+
+export function createSubjectFactory(catalog: SpeciesCatalog, animalKinds: AnimalKind[]): SubjectFactory {
+  function createSubject(taxon: Taxon, name: string, breed: string | null = null): Subject {
+    const scientificNames = [taxon, ...taxon.lineage].map(({ scientificName }) => scientificName);
+    const headNoun = splitWords(name).at(-1) ?? '';
+    const isOfKind = ({ names, taxa }: AnimalKind) =>
+      taxa.some((taxonName) => scientificNames.includes(taxonName)) ||
+      // A name decides only within the kind's own group: the Peacock butterfly is no peacock.
+      (names.includes(headNoun) && findKindTaxon(taxa)?.taxonGroup === taxon.taxonGroup);
+
+    const kinds = new Set(animalKinds.filter(isOfKind).map(({ names }) => names[0]));
+    if (taxon.traits.isDomestic || breed) kinds.add('domestic');
+    if (catalog.getTopicTexts(taxon, 'caution').length > 0) kinds.add('dangerous');
+    return { taxon, name, breed, kinds };
+  }
+
+  function findKindTaxon(scientificNames: string[]): Taxon | undefined {
+    return scientificNames.map(catalog.findTaxon).find((taxon) => taxon !== null);
+  }
+
+  return {
+    fromLabel(label) {
+      const taxon =
+        catalog.findTaxon(label.scientificName) ??
+        catalog.findTaxon(label.commonName) ??
+        catalog.resolveLabel({ ...label, taxonGroup: 'other' });
+      const [, name = label.commonName, breed] = /^(.+?) \((.+)\)$/.exec(label.commonName) ?? [];
+      return createSubject(taxon, name, breed);
+    },
+    fromTaxon: (taxon) => createSubject(taxon, taxon.commonName),
+    fromKind({ names, taxa }) {
+      const taxon = findKindTaxon(taxa);
+      if (!taxon) return null;
+      const subject = createSubject(taxon, taxon.rank === 'species' ? taxon.commonName : names[0]);
+      subject.kinds.add(names[0]);
+      return subject;
+    },
+  };
+}
