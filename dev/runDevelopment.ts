@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { program } from 'commander';
-import { execa, type Options } from 'execa';
+import { execa, execaNode, type Options } from 'execa';
 import { downloadModels, formatModelFailures } from '../scripts/models/downloadModels';
 import { OFFLINE_ENVIRONMENT, OFFLINE_TOOL_ENVIRONMENT } from '../scripts/offlineSettings';
 import { getFunctionsEmulatorUrl, LOOPBACK_HOST, PORT_OFFSET } from './emulatorSettings';
@@ -44,8 +44,8 @@ const exitSignal = waitForExitSignal();
 console.log('Starting the Auth and Functions emulators.');
 const emulators = await startDevEmulators({ fakeModels, watch: true, listenHost: lanAddress && '0.0.0.0' });
 
-const photoDownload = execa('tsx', ['scripts/species/downloadPhotosCommand.ts', '--profiled'], {
-  preferLocal: true,
+const photoDownload = execaNode('scripts/species/downloadPhotosCommand.ts', ['--profiled'], {
+  ipc: false,
   stdio: ['ignore', 'ignore', 'inherit'],
   reject: false,
 });

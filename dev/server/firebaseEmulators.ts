@@ -14,6 +14,10 @@ import { REPOSITORY_DIRECTORY } from '../../scripts/repositoryPaths';
 export const FIRESTORE_EMULATOR_PORT = FUNCTIONS_EMULATOR_PORT + 1;
 const HUB_PORT = FUNCTIONS_EMULATOR_PORT + 3;
 const READY_MESSAGE = 'All emulators ready';
+/** The CLI's prefixes for a warning, an error and a function's own log. */
+const RELAYED_LINE_PATTERN = /^[⚠⬢>]/;
+/** Repeated on every reload when the local Node is not the deployed version. */
+const NODE_VERSION_WARNING = "doesn't match your global version";
 
 export interface FirebaseEmulatorOptions {
   emulatorNames: ('auth' | 'functions' | 'firestore')[];
@@ -89,7 +93,7 @@ export async function startFirebaseEmulators({
   if (!isReady) throw new Error(`The Firebase emulators did not start:\n${startupLines.join('\n')}`);
 
   outputLines.removeAllListeners('line').on('line', (line) => {
-    if (/^(⚠|⬢|>)/.test(line)) console.error(line);
+    if (RELAYED_LINE_PATTERN.test(line) && !line.includes(NODE_VERSION_WARNING)) console.error(line);
   });
   return {
     exited: firebase,
