@@ -29,7 +29,11 @@ export function createFakePhotoClassifier(): PhotoClassifier {
       const isBlank = channels.every(({ stdev }) => stdev < MIN_STANDARD_DEVIATION);
       const brightness = Float32Array.from(await thumbnail.greyscale().raw().toBuffer());
       const mean = brightness.reduce((sum, value) => sum + value, 0) / brightness.length;
-      const activationMap = { view: WHOLE_IMAGE, values: brightness.map((value) => Math.abs(value - mean)) };
+      const activationMap = {
+        view: WHOLE_IMAGE,
+        cellAnchor: 0.5,
+        values: brightness.map((value) => Math.abs(value - mean)),
+      };
       return {
         scores: isBlank
           ? []

@@ -1,26 +1,14 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { TaxonRecord } from '@fernlark/functions/src/photo/photoLabels';
-import { parse } from 'csv-parse/sync';
+import { getNameKey } from '@fernlark/functions/src/species/nameIndex';
+import { readSourceRows } from '../species/sources/sourceFiles';
 
 export interface Checklists {
   /** The species of birds, mammals, amphibians and reptiles, with their genera, families and orders. */
   recordByName: Map<string, TaxonRecord>;
-  /** Accepted scientific names by English name, as `normalizeName` returns it. */
+  /** Accepted scientific names by English name, as `getNameKey` returns it. */
   birdByEnglishName: Map<string, string>;
   /** Accepted scientific names by the binomial that a subspecies had as a full species. */
   birdByFormerSpecies: Map<string, string>;
-}
-
-async function readColumns<const Column extends string>(filePath: string): Promise<Record<Column, string>[]> {
-  return parse(await readFile(filePath), { columns: true, bom: true }) as Record<Column, string>[];
-}
-
-export function normalizeName(name: string): string {
-  return name
-    .toLowerCase()
-    .replaceAll('grey', 'gray')
-    .replace(/[^a-z]/g, '');
 }
 
 export function getGenus(speciesName: string): string {
@@ -34,7 +22,7 @@ const SQUAMATE_CLADE_BY_SUBORDER: Record<string, string> = {
   Amphisbaenia: 'Sauria',
 };
 
-export async function readChecklists(sourceDirectory: string): Promise<Checklists> {
+export function readChecklists(): Checklists {
   const recordByName = new Map<string, TaxonRecord>();
   const birdByEnglishName = new Map<string, string>();
   const birdByFormerSpecies = new Map<string, string>();
@@ -51,40 +39,34 @@ export async function readChecklists(sourceDirectory: string): Promise<Checklist
     }
   }
 
-  const birds = await readColumns<
-    'rank' | 'order' | 'family' | 'scientific_name' | `english_name${'' | '_clements' | '_birdlife'}`
-  >(path.join(sourceDirectory, 'taxonomy', 'avilist_2026.csv'));
-  for (const bird of birds) {
-    if (bird.rank === 'species') {
-      addSpecies('Aves', bird.order, bird.family, bird.scientific_name, bird.english_name);
-      for (const name of [bird.english_name_birdlife, bird.english_name_clements, bird.english_name]) {
-        birdByEnglishName.set(normalizeName(name), bird.scientific_name);
+  for (const row of readSourceRows('taxonomy/avilist_2026.csv')) {
+    const name = row('scientific_name');
+    if (row('rank') === 'species') {
+      addSpecies('Aves', row('order'), row('family'), name, row('english_name'));
+      for (const column of ['english_name_birdlife', 'english_name_clements', 'english_name']) {
+        birdByEnglishName.set(getNameKey(row(column)), name);
       }
-    } else if (bird.rank === 'subspecies') {
-      const [genus, epithet, subspeciesEpithet] = bird.scientific_name.split(' ');
+    } else if (row('rank') === 'subspecies') {
+      const [genus, epithet, subspeciesEpithet] = name.split(' ');
       birdByFormerSpecies.set(`${genus} ${subspeciesEpithet}`, `${genus} ${epithet}`);
     }
   }
-
-  const mammals = await readColumns<'sciName' | 'mainCommonName' | 'order' | 'family'>(
-    path.join(sourceDirectory, 'taxonomy', 'mdd_2_5.csv'),
-  );
-  for (const { order, family, sciName, mainCommonName } of mammals) {
-    addSpecies('Mammalia', order, family, sciName.replace('_', ' '), mainCommonName);
+  for (const row of readSourceRows('taxonomy/mdd_2_5.csv')) {
+    addSpecies(
+      'Mammalia',
+      row('order'),
+      row('family'),
+      row('sciName').replace('_', ' '),
+      row('mainCommonName'),
+    );
   }
-
-  const amphibians = await readColumns<'order' | 'family' | 'genus' | 'species' | 'common_name'>(
-    path.join(sourceDirectory, 'taxonomy', 'amphibiaweb_2025_10.csv'),
-  );
-  for (const { order, family, genus, species, common_name } of amphibians) {
-    addSpecies('Amphibia', order, family, `${genus} ${species}`, common_name.replace(/,.*/, ''));
+  for (const row of readSourceRows('taxonomy/amphibiaweb_2025_10.csv')) {
+    const name = `${row('genus')} ${row('species')}`;
+    addSpecies('Amphibia', row('order'), row('family'), name, row('common_name').replace(/,.*/, ''));
   }
-
-  const reptiles = await readColumns<'Species' | 'Order' | 'Suborder' | 'Family'>(
-    path.join(sourceDirectory, 'traits', 'repttraits.csv'),
-  );
-  for (const { Species, Order, Suborder, Family } of reptiles) {
-    addSpecies('Reptilia', SQUAMATE_CLADE_BY_SUBORDER[Suborder] ?? Order, Family, Species, '');
+  for (const row of readSourceRows('traits/repttraits.csv')) {
+    const order = SQUAMATE_CLADE_BY_SUBORDER[row('Suborder')] ?? row('Order');
+    addSpecies('Reptilia', order, row('Family'), row('Species'), '');
   }
   return { recordByName, birdByEnglishName, birdByFormerSpecies };
 }

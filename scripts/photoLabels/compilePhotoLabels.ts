@@ -5,7 +5,6 @@
  */
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { getAssetDirectories } from '@fernlark/functions/src/assetDirectories';
 import {
   GENERAL_LABELS_FILE,
   generalLabelSchema,
@@ -14,17 +13,15 @@ import {
   taxonRecordSchema,
   type TaxonRecord,
 } from '@fernlark/functions/src/photo/photoLabels';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
 import { getGenus, readChecklists } from './checklists';
 import { deriveGroupName } from './groupNames';
 import { readBirdLabels, readInsectLabels, type ModelLabel } from './modelLabels';
 
 const ROOT_TAXON = 'Animalia';
-const repositoryDirectory = path.resolve(import.meta.dirname, '..', '..');
-const { dataDirectory, modelDirectory } = getAssetDirectories(path.join(repositoryDirectory, 'functions'));
+const { dataDirectory, modelDirectory } = ASSET_DIRECTORIES;
 
-const checklists = await readChecklists(
-  path.resolve(repositoryDirectory, process.env.SPECIES_SOURCE_DIRECTORY ?? '../shared/species-data'),
-);
+const checklists = readChecklists();
 const { recordByName } = checklists;
 const birdLabels = await readBirdLabels(modelDirectory, checklists);
 const insectLabels = await readInsectLabels(modelDirectory);

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { resolveModelFile } from '@fernlark/functions/src/onnxSession';
+import { getNameKey } from '@fernlark/functions/src/species/nameIndex';
 import { z } from 'zod';
-import { normalizeName, type Checklists } from './checklists';
+import type { Checklists } from './checklists';
 
 export interface ModelLabel {
   scientificName: string;
@@ -36,8 +37,7 @@ export async function readBirdLabels(modelDirectory: string, checklists: Checkli
   function getAcceptedName(scientificName: string, commonName: string): string {
     if (checklists.recordByName.has(scientificName)) return scientificName;
     const renamedSpecies =
-      ACCEPTED_NAME_BY_BIRD_LABEL[scientificName] ??
-      checklists.birdByEnglishName.get(normalizeName(commonName));
+      ACCEPTED_NAME_BY_BIRD_LABEL[scientificName] ?? checklists.birdByEnglishName.get(getNameKey(commonName));
     if (renamedSpecies) return renamedSpecies;
     // A form that the range model tells apart, such as the Hooded Crow, stays a species.
     if (rangeModelSpecies.has(scientificName)) return scientificName;

@@ -2,15 +2,8 @@ import type { Box } from './geometry';
 import { findMaximum, loadPixelModel } from './pixelModel';
 import { createPipeline, renderImage, type RgbImage } from './rgbImage';
 
-export interface Detection {
-  box: Box;
-  score: number;
-  /** The detector knows ten kinds of animal and gives any other the nearest of them, so this is only a hint. */
-  isBird: boolean;
-}
-
-/** Returns the likeliest animal, or null. */
-export type AnimalDetector = (image: RgbImage) => Promise<Detection | null>;
+/** Returns the box of the likeliest animal, or null. The detector knows ten kinds, so it only locates. */
+export type AnimalDetector = (image: RgbImage) => Promise<Box | null>;
 
 export const DETECTOR_INPUT_SIDE = 416;
 const MIN_DETECTION_SCORE = 0.3;
@@ -20,7 +13,7 @@ const STRIDES = [8, 16, 32];
 const LARGEST_STRIDE = 32;
 /** A row holds the centre's offset, the logarithm of the size, the objectness and the 80 COCO classes. */
 const ROW_LENGTH = 85;
-const BIRD_COLUMN = 19;
+const FIRST_ANIMAL_COLUMN = 19;
 const ANIMAL_CLASS_COUNT = 10;
 
 function padToStride(length: number): number {
@@ -28,29 +21,33 @@ function padToStride(length: number): number {
 }
 
 /** `width` and `height` are the size of the image within the detector's input, without the padding. */
-export function findBestDetection(output: Float32Array, width: number, height: number): Detection | null {
-  let bestDetection: Detection | null = null;
+export function findAnimalBox(output: Float32Array, width: number, height: number): Box | null {
+  let bestBox: Box | null = null;
+  let bestScore = MIN_DETECTION_SCORE;
   let offset = 0;
   for (const stride of STRIDES) {
     const columnCount = padToStride(width) / stride;
     const cellCount = (columnCount * padToStride(height)) / stride;
     for (let cell = 0; cell < cellCount; cell++, offset += ROW_LENGTH) {
       const objectness = output[offset + 4] ?? 0;
-      if (objectness < MIN_DETECTION_SCORE) continue;
+      if (objectness < bestScore) continue;
       const row = output.subarray(offset, offset + ROW_LENGTH);
-      const bestClass = findMaximum(row.subarray(BIRD_COLUMN, BIRD_COLUMN + ANIMAL_CLASS_COUNT));
+      const bestClass = findMaximum(
+        row.subarray(FIRST_ANIMAL_COLUMN, FIRST_ANIMAL_COLUMN + ANIMAL_CLASS_COUNT),
+      );
       const score = objectness * bestClass.value;
-      if (score < (bestDetection?.score ?? MIN_DETECTION_SCORE)) continue;
+      if (score < bestScore) continue;
 
       const [offsetX = 0, offsetY = 0, logWidth = 0, logHeight = 0] = row;
       const w = (Math.exp(logWidth) * stride) / width;
       const h = (Math.exp(logHeight) * stride) / height;
       const x = ((offsetX + (cell % columnCount)) * stride) / width - w / 2;
       const y = ((offsetY + Math.floor(cell / columnCount)) * stride) / height - h / 2;
-      bestDetection = { box: { x, y, w, h }, score, isBird: bestClass.index === 0 };
+      bestBox = { x, y, w, h };
+      bestScore = score;
     }
   }
-  return bestDetection;
+  return bestBox;
 }
 
 export async function loadAnimalDetector(modelDirectory: string): Promise<AnimalDetector> {
@@ -67,6 +64,6 @@ export async function loadAnimalDetector(modelDirectory: string): Promise<Animal
         .resize(width, height, { fit: 'fill' })
         .extend({ ...padding, background: PADDING_COLOUR }),
     );
-    return findBestDetection((await runModel(input)).output, width, height);
+    return findAnimalBox((await runModel(input)).output, width, height);
   };
 }

@@ -34,8 +34,8 @@ function getWarmColourName(hue: number, saturation: number, value: number): Colo
 export function getColourName(red: number, green: number, blue: number): ColourName {
   const { hue, saturation, value } = convertToHsv(red, green, blue);
   // Shade is lit by the sky, so a weak blue is a neutral colour.
-  const neutralSaturation = hue > 180 && hue < 290 ? 0.33 : 0.18;
-  if (value < 0.17 || (value < 0.27 && saturation < 0.45)) return 'black';
+  const neutralSaturation = hue > 180 && hue < 290 ? 0.4 : 0.15;
+  if (value < 0.13 || (value < 0.25 && saturation < 0.35)) return 'black';
   if (saturation < neutralSaturation) return value > 0.72 ? 'white' : 'grey';
   if (hue < 13 || hue >= 340) {
     if (saturation > 0.55) return 'red';

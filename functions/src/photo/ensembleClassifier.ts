@@ -1,6 +1,5 @@
 import type { AssetDirectories } from '@fernlark/functions/src/assetDirectories';
-import { loadOnce } from '@fernlark/functions/src/loadOnce';
-import { loadAnimalDetector, type AnimalDetector, type Detection } from './animalDetector';
+import { loadAnimalDetector, type AnimalDetector } from './animalDetector';
 import { getArea, intersectBoxes, WHOLE_IMAGE, type Box } from './geometry';
 import type { ClassScore, PhotoClassifier } from './photoClassifier';
 import { readPhotoLabels, type ClassifierName } from './photoLabels';
@@ -24,16 +23,10 @@ export interface EnsembleModels {
 const ANIMAL_CROP_SCALE = 1.15;
 /** Below this probability for a group, its specialist cannot produce a first candidate. */
 const MIN_SPECIALIST_GROUP_PROBABILITY = 0.1;
-/** The general model is skipped when the detector and the bird model are both this sure of a bird. */
-const CERTAIN_BIRD = { detectionScore: 0.75, classProbability: 0.8 };
 /** A second view is classified when no class reaches this probability in the first. */
 const DECISIVE_CLASS_PROBABILITY = 0.15;
 /** Views whose intersection over union exceeds this give the same scores. */
 const MAX_VIEW_OVERLAP = 0.9;
-
-function hasClassAbove(scores: ClassScore[], threshold: number): boolean {
-  return scores.some(({ probability }) => probability >= threshold);
-}
 
 function areDistinctViews(first: Box, second: Box): boolean {
   const sharedArea = getArea(intersectBoxes(first, second));
@@ -44,41 +37,35 @@ function areDistinctViews(first: Box, second: Box): boolean {
 export function createEnsembleClassifier(models: EnsembleModels): PhotoClassifier {
   const { detectAnimal, classifiers, estimatePose } = models;
 
-  async function classifyView(image: RgbImage, view: Box, isBirdDetected: boolean): Promise<ClassScore[]> {
-    const getBirdScores = loadOnce(() => classifiers.bird(image, view));
-    if (isBirdDetected && hasClassAbove(await getBirdScores(), CERTAIN_BIRD.classProbability)) {
-      return getBirdScores();
-    }
-
+  async function classifyView(image: RgbImage, view: Box): Promise<ClassScore[]> {
     let scores = await classifiers.general(image, view);
     const isPlausible = (taxonGroup: 'bird' | 'insect') =>
       sumProbabilities(filterByGroup(scores, taxonGroup)) > MIN_SPECIALIST_GROUP_PROBABILITY;
-    if (isPlausible('bird')) scores = fuseBirdScores(scores, await getBirdScores());
+    if (isPlausible('bird')) scores = fuseBirdScores(scores, await classifiers.bird(image, view));
     if (isPlausible('insect')) scores = fuseInsectScores(scores, await classifiers.insect(image, view));
     return scores;
   }
 
-  async function classifyViews(image: RgbImage, detection: Detection | null): Promise<ClassScore[]> {
+  async function classifyViews(image: RgbImage, animalBox: Box | null): Promise<ClassScore[]> {
     const centreSquare = getCentreSquare(image);
-    const [firstView, secondView] = detection
-      ? [getSquareAround(detection.box, ANIMAL_CROP_SCALE, image), centreSquare]
+    const [firstView, secondView] = animalBox
+      ? [getSquareAround(animalBox, ANIMAL_CROP_SCALE, image), centreSquare]
       : [centreSquare, WHOLE_IMAGE];
-    const isBirdDetected =
-      detection !== null && detection.isBird && detection.score >= CERTAIN_BIRD.detectionScore;
 
-    const scores = await classifyView(image, firstView, isBirdDetected);
-    if (hasClassAbove(scores, DECISIVE_CLASS_PROBABILITY) || !areDistinctViews(firstView, secondView)) {
+    const scores = await classifyView(image, firstView);
+    const isDecisive = scores.some(({ probability }) => probability >= DECISIVE_CLASS_PROBABILITY);
+    if (isDecisive || !areDistinctViews(firstView, secondView)) {
       return scores;
     }
-    return scaleScores([...scores, ...(await classifyView(image, secondView, false))], 1 / 2);
+    return scaleScores([...scores, ...(await classifyView(image, secondView))], 1 / 2);
   }
 
   return {
     async classifyPhoto(image) {
-      const detection = await detectAnimal(image);
+      const animalBox = await detectAnimal(image);
       return {
-        scores: await classifyViews(image, detection),
-        locateKeypoints: async () => (detection ? estimatePose(image, detection.box) : []),
+        scores: await classifyViews(image, animalBox),
+        locateKeypoints: async () => (animalBox ? estimatePose(image, animalBox) : []),
       };
     },
   };

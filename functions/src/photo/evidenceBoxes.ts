@@ -4,9 +4,9 @@ import { findMaximum } from './pixelModel';
 
 const MAX_BOX_COUNT = 3;
 /** A peak below this share of the highest peak gets no box. */
-const MIN_PEAK_EVIDENCE = 0.55;
-/** A peak's region ends where the evidence falls below this share of the peak. */
-const REGION_EDGE_RATIO = 0.5;
+const MIN_PEAK_EVIDENCE = 0.6;
+/** A peak's region ends where the evidence falls below this share of the highest peak. */
+const MIN_REGION_EVIDENCE = 0.5;
 /** The largest share of the smaller box that two boxes may have in common. */
 export const MAX_BOX_OVERLAP = 0.2;
 /** The boxes of a distant animal grow to this side, which puts them above `MIN_FEATURE_MARK_AREA`. */
@@ -17,19 +17,18 @@ function listNeighbours(cell: number): number[] {
   return [cell - SIDE, cell + SIDE, column > 0 ? cell - 1 : -1, column < SIDE - 1 ? cell + 1 : -1];
 }
 
-/** Returns the cells that descend from `peakCell`, and clears them in `values`. A rise belongs to another peak. */
-function takeRegion(values: Float32Array, peakCell: number, peakValue: number): number[] {
-  const region = [{ cell: peakCell, value: peakValue }];
+/** Returns the connected cells around `peakCell` that reach `MIN_REGION_EVIDENCE`, and clears them in `values`. */
+function takeRegion(values: Float32Array, peakCell: number): number[] {
+  const region = [peakCell];
   values[peakCell] = 0;
-  for (const { cell, value } of region) {
+  for (const cell of region) {
     for (const neighbour of listNeighbours(cell)) {
-      const neighbourValue = values[neighbour] ?? 0;
-      if (neighbourValue < REGION_EDGE_RATIO * peakValue || neighbourValue > value) continue;
+      if ((values[neighbour] ?? 0) < MIN_REGION_EVIDENCE) continue;
       values[neighbour] = 0;
-      region.push({ cell: neighbour, value: neighbourValue });
+      region.push(neighbour);
     }
   }
-  return region.map(({ cell }) => cell);
+  return region;
 }
 
 function getRegionBox(cells: number[], view: Box): Box {
@@ -57,7 +56,7 @@ export function findEvidenceBoxes({ view, values }: EvidenceMap): Box[] {
   while (boxes.length < MAX_BOX_COUNT) {
     const peak = findMaximum(remainingValues);
     if (peak.value < MIN_PEAK_EVIDENCE) break;
-    const box = clampMarkBox(getRegionBox(takeRegion(remainingValues, peak.index, peak.value), view));
+    const box = clampMarkBox(getRegionBox(takeRegion(remainingValues, peak.index), view));
     if (box && boxes.every((other) => getOverlap(box, other) <= MAX_BOX_OVERLAP)) boxes.push(box);
   }
   return boxes;

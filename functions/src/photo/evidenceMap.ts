@@ -15,12 +15,12 @@ function normalizeValues(values: Float32Array, baseline: number): Float32Array {
   return values.map((value) => (range > 0 ? Math.max(0, value - baseline) / range : 0));
 }
 
-/** Interpolates bilinearly between cell centres. A point outside the map's view has no evidence. */
-export function sampleMap({ view, values }: ActivationMap, point: Point): number {
+/** Interpolates bilinearly between the cells. A point outside the map's view has no evidence. */
+export function sampleMap({ view, values, cellAnchor }: ActivationMap, point: Point): number {
   if (!containsPoint(view, point)) return 0;
   const side = Math.sqrt(values.length);
-  const x = clamp(((point.x - view.x) / view.w) * side - 0.5, 0, side - 1);
-  const y = clamp(((point.y - view.y) / view.h) * side - 0.5, 0, side - 1);
+  const x = clamp(((point.x - view.x) / view.w) * side - cellAnchor, 0, side - 1);
+  const y = clamp(((point.y - view.y) / view.h) * side - cellAnchor, 0, side - 1);
   const interpolateRow = (row: number) =>
     (values[row * side + Math.floor(x)] ?? 0) * (1 - (x % 1)) +
     (values[row * side + Math.ceil(x)] ?? 0) * (x % 1);
@@ -41,15 +41,15 @@ export function computeEvidenceMap(classScores: ClassScore[]): EvidenceMap {
     .toSorted((first, second) => second.probability - first.probability)
     .slice(0, EVIDENCE_CLASS_COUNT)
     .map(({ probability, computeActivationMap }) => {
-      const { view, values } = computeActivationMap();
+      const map = computeActivationMap();
       // The median cell stands for the background.
-      const median = values.toSorted()[values.length >> 1] ?? 0;
-      return { view, values: normalizeValues(values, median), probability };
+      const median = map.values.toSorted()[map.values.length >> 1] ?? 0;
+      return { ...map, values: normalizeValues(map.values, median), probability };
     });
   const view = getEnclosingBox(maps.map((map) => map.view));
   const values = new Float32Array(EVIDENCE_GRID_SIDE ** 2).map((_, index) => {
     const point = getCellCentre(view, EVIDENCE_GRID_SIDE, index);
     return maps.reduce((sum, map) => sum + map.probability * sampleMap(map, point), 0);
   });
-  return { view, values: normalizeValues(values, 0) };
+  return { view, values: normalizeValues(values, 0), cellAnchor: 0.5 };
 }

@@ -6,27 +6,38 @@ import type { RgbImage } from './rgbImage';
 const SAMPLE_GRID_SIDE = 40;
 /** The background is sampled from this multiple of the evidence map's view. */
 const BACKGROUND_SCALE = 1.3;
-const MAX_BACKGROUND_EVIDENCE = 0.05;
+const MAX_BACKGROUND_EVIDENCE = 0.15;
 /** A colour is named when it holds this share of the animal's pixels in the box. */
-const MIN_COLOUR_SHARE = 0.24;
-/** The named colours together must hold this share. */
-const MIN_NAMED_SHARE = 0.4;
+const MIN_COLOUR_SHARE = 0.2;
+/** A colour stands out when its share of the box is this many times its share of the background. */
+const MIN_BACKGROUND_CONTRAST = 1.5;
+/** The colours of plants, sky and water. They are named only where they stand out. */
+const SCENERY_COLOURS: ColourName[] = ['green', 'blue'];
+/** A box is uniform when this share of its centre has the first colour or one of its shades. */
+const MIN_UNIFORM_SHARE = 0.55;
 
 /** People notice a bright colour on a smaller area than a dull one. */
 const BRIGHT_COLOUR_WEIGHT = 2;
-const BRIGHT_COLOURS: ColourName[] = ['red', 'orange', 'yellow', 'blue', 'purple'];
+const BRIGHT_COLOURS: ColourName[] = ['red', 'orange', 'yellow'];
 /** Two colours of one list are usually one surface in light and shade, so only the commoner is named. */
 const SHADE_LISTS: ColourName[][] = [
   ['brown', 'tan', 'reddish-brown'],
-  ['brown', 'grey', 'black'],
+  ['brown', 'grey'],
+  ['grey', 'black'],
   ['grey', 'white'],
   ['grey', 'tan'],
   ['orange', 'reddish-brown', 'tan'],
   ['red', 'reddish-brown'],
 ];
 
+export interface MarkColours {
+  /** The one or two main colours of the animal in the box, or none if no colour prevails. */
+  names: ColourName[];
+  isUniform: boolean;
+}
+
 interface PixelSample {
-  rgb: [number, number, number];
+  colour: ColourName;
   /** The index in a histogram with 8 levels for each channel. */
   bin: number;
   evidence: number;
@@ -44,7 +55,7 @@ function samplePixels(
     const green = pixels[offset + 1] ?? 0;
     const blue = pixels[offset + 2] ?? 0;
     const bin = ((red >> 5) << 6) | ((green >> 5) << 3) | (blue >> 5);
-    return { rgb: [red, green, blue], bin, evidence: sampleMap(evidenceMap, point) };
+    return { colour: getColourName(red, green, blue), bin, evidence: sampleMap(evidenceMap, point) };
   });
 }
 
@@ -57,42 +68,56 @@ function computeShares<Key>(weightedKeys: [Key, number][]): Map<Key, number> {
   return shareByKey;
 }
 
-function computeHistogram(samples: PixelSample[]): Map<number, number> {
-  return computeShares(samples.map(({ bin }) => [bin, 1]));
+function areShades(first: ColourName, second: ColourName): boolean {
+  return first === second || SHADE_LISTS.some((shades) => shades.includes(first) && shades.includes(second));
 }
 
-/**
- * Returns a function that names the one or two main colours of the animal in a box, or none if no colour prevails.
- * A box also holds background, so a pixel counts less the commoner its colour is where there is no evidence.
- */
-export function createColourReader(image: RgbImage, evidenceMap: EvidenceMap): (box: Box) => ColourName[] {
+/** Returns the colours by descending share. A pixel counts less the commoner its bin is in the background. */
+function rankForegroundColours(
+  samples: PixelSample[],
+  backgroundShareByBin: Map<number, number>,
+): ColourName[] {
+  const shareByBin = computeShares(samples.map(({ bin }) => [bin, 1]));
+  const shareByColour = computeShares(
+    samples.map(({ colour, bin, evidence }) => {
+      const share = shareByBin.get(bin) ?? 0;
+      const foregroundProbability = share / (share + (backgroundShareByBin.get(bin) ?? 0));
+      const salience = BRIGHT_COLOURS.includes(colour) ? BRIGHT_COLOUR_WEIGHT : 1;
+      return [colour, salience * (evidence * foregroundProbability) ** 3];
+    }),
+  );
+  return [...shareByColour]
+    .filter(([, share]) => share >= MIN_COLOUR_SHARE)
+    .sort(([, firstShare], [, secondShare]) => secondShare - firstShare)
+    .map(([colour]) => colour);
+}
+
+/** Returns a function that measures the animal's colours in a box. The background is where there is no evidence. */
+export function createColourReader(image: RgbImage, evidenceMap: EvidenceMap): (box: Box) => MarkColours {
   const { view } = evidenceMap;
   const surroundings = resizeBoxWithinImage(view, view.w * BACKGROUND_SCALE, view.h * BACKGROUND_SCALE);
-  const backgroundHistogram = computeHistogram(
-    samplePixels(image, surroundings, evidenceMap).filter(
-      ({ evidence }) => evidence < MAX_BACKGROUND_EVIDENCE,
-    ),
+  const background = samplePixels(image, surroundings, evidenceMap).filter(
+    ({ evidence }) => evidence < MAX_BACKGROUND_EVIDENCE,
   );
+  const backgroundShareByBin = computeShares(background.map(({ bin }) => [bin, 1]));
+  const backgroundShareByColour = computeShares(background.map(({ colour }) => [colour, 1]));
 
   return (box) => {
     const samples = samplePixels(image, box, evidenceMap);
-    const boxHistogram = computeHistogram(samples);
-    const shareByColour = computeShares(
-      samples.map(({ rgb, bin, evidence }) => {
-        const boxShare = boxHistogram.get(bin) ?? 0;
-        const foregroundProbability = boxShare / (boxShare + (backgroundHistogram.get(bin) ?? 0));
-        const colour = getColourName(...rgb);
-        const salience = BRIGHT_COLOURS.includes(colour) ? BRIGHT_COLOUR_WEIGHT : 1;
-        return [colour, salience * (evidence * foregroundProbability) ** 3];
-      }),
+    const shareByColour = computeShares(samples.map(({ colour, evidence }) => [colour, evidence ** 3]));
+    const standsOut = (colour: ColourName) =>
+      (shareByColour.get(colour) ?? 0) > MIN_BACKGROUND_CONTRAST * (backgroundShareByColour.get(colour) ?? 0);
+    const [first, ...others] = rankForegroundColours(samples, backgroundShareByBin).filter(
+      (colour) => standsOut(colour) || !SCENERY_COLOURS.includes(colour),
     );
-    const [first, second] = [...shareByColour]
-      .filter(([, share]) => share >= MIN_COLOUR_SHARE)
-      .sort(([, firstShare], [, secondShare]) => secondShare - firstShare);
-    if (!first || first[1] + (second?.[1] ?? 0) < MIN_NAMED_SHARE) return [];
-    if (!second || SHADE_LISTS.some((shades) => shades.includes(first[0]) && shades.includes(second[0]))) {
-      return [first[0]];
-    }
-    return [first[0], second[0]];
+    if (first === undefined) return { names: [], isUniform: false };
+    const second = others.find((colour) => standsOut(colour) && !areShades(first, colour));
+    if (second !== undefined) return { names: [first, second], isUniform: false };
+
+    // Black has no shades here, since grey next to it is as often a pattern as a highlight.
+    const firstShare = [...shareByColour]
+      .filter(([colour]) => (first === 'black' ? colour === first : areShades(first, colour)))
+      .reduce((sum, [, share]) => sum + share, 0);
+    return { names: [first], isUniform: firstShare >= MIN_UNIFORM_SHARE };
   };
 }

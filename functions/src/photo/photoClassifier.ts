@@ -8,6 +8,8 @@ export interface ActivationMap {
   view: Box;
   /** A square grid over `view`, in row order. */
   values: Float32Array;
+  /** Where in its cell each value lies, along both axes: 0 is the cell's start, 0.5 its centre. */
+  cellAnchor: number;
 }
 
 /** The probability that one model gives to one class in one view. */

@@ -3,7 +3,6 @@ import type { IdentifyPhotoResponse, RangeHint } from '@fernlark/contract';
 import type { RankingDependencies } from '@fernlark/functions/src/identification/ranking';
 import { selectAnswers } from './answerSelection';
 import { createFeatureMarks } from './featureMarks';
-import { hasKeypoints } from './markLabels';
 import type { PhotoClassifier } from './photoClassifier';
 import { decodeImage } from './rgbImage';
 
@@ -23,7 +22,8 @@ export function createPhotoIdentifier({
     const image = await decodeImage(imageBytes);
     const { scores, locateKeypoints } = await classifier.classifyPhoto(image);
     const answers = await selectAnswers(scores, rangeHint, rangeModel);
-    const keypoints = answers[0] && hasKeypoints(answers[0].taxon.taxonGroup) ? await locateKeypoints() : [];
+    // The pose model was trained on mammals only.
+    const keypoints = answers[0]?.taxon.taxonGroup === 'mammal' ? await locateKeypoints() : [];
 
     const response: IdentifyPhotoResponse = { candidates: [], featureMarks: [] };
     for (const answer of answers) {
@@ -43,7 +43,7 @@ export function createPhotoIdentifier({
         startSec: null,
         endSec: null,
       });
-      response.featureMarks.push(...createFeatureMarks(id, answer, image, keypoints));
+      response.featureMarks.push(...createFeatureMarks(id, answer.classScores, image, keypoints));
     }
     return response;
   };

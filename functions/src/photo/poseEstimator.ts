@@ -3,7 +3,7 @@ import { POSE_INPUT_SIDE } from './photoModelFiles';
 import { findMaximum, loadPixelModel } from './pixelModel';
 import { cropImage, getSquareAround, type RgbImage } from './rgbImage';
 
-export type KeypointKind = 'eye' | 'nose' | 'neck' | 'tailRoot' | 'upperLeg' | 'lowerLeg';
+export type KeypointKind = 'eye' | 'nose' | 'neck' | 'tailRoot' | 'shoulder' | 'hip' | 'lowerLeg';
 
 export interface Keypoint extends Point {
   kind: KeypointKind;
@@ -12,7 +12,8 @@ export interface Keypoint extends Point {
 
 export type PoseEstimator = (image: RgbImage, animalBox: Box) => Promise<Keypoint[]>;
 
-const LEG: KeypointKind[] = ['upperLeg', 'lowerLeg', 'lowerLeg'];
+const FRONT_LEG: KeypointKind[] = ['shoulder', 'lowerLeg', 'lowerLeg'];
+const HIND_LEG: KeypointKind[] = ['hip', 'lowerLeg', 'lowerLeg'];
 /** The 17 keypoints of the AP-10K data set, in output order. */
 const KEYPOINT_KINDS: KeypointKind[] = [
   'eye',
@@ -20,10 +21,10 @@ const KEYPOINT_KINDS: KeypointKind[] = [
   'nose',
   'neck',
   'tailRoot',
-  ...LEG,
-  ...LEG,
-  ...LEG,
-  ...LEG,
+  ...FRONT_LEG,
+  ...FRONT_LEG,
+  ...HIND_LEG,
+  ...HIND_LEG,
 ];
 /** The model scores this many positions along each axis for each keypoint. */
 const POSITION_COUNT = 512;

@@ -16,6 +16,12 @@ const MIN_CLASS_PROBABILITY = 0.0001;
 /** The bird model is underconfident at a temperature of 1. */
 const SOFTMAX_TEMPERATURE: Record<ClassifierName, number> = { general: 1, bird: 0.7, insect: 1 };
 
+/**
+ * The padding of strided convolutions moves a feature's receptive field off the centre of its cell. With these
+ * values, the activation map of a mirrored image is on average the mirrored map.
+ */
+const CELL_ANCHOR: Record<ClassifierName, number> = { general: 0.6, bird: 0.35, insect: 0.7 };
+
 function computeSoftmax(logits: Float32Array, temperature: number): Float32Array {
   const maxLogit = findMaximum(logits).value;
   const exponentials = logits.map((logit) => Math.exp((logit - maxLogit) / temperature));
@@ -56,7 +62,11 @@ export async function loadViewClassifier(
       const probability = probabilities[row] ?? 0;
       if (probability < MIN_CLASS_PROBABILITY) continue;
       const weights = classWeights.subarray(row * channelCount, (row + 1) * channelCount);
-      const computeActivationMap = () => ({ view, values: weighFeatures(features, weights) });
+      const computeActivationMap = () => ({
+        view,
+        values: weighFeatures(features, weights),
+        cellAnchor: CELL_ANCHOR[name],
+      });
       scores.push({ ...label, probability, computeActivationMap });
     }
     return scores;
