@@ -1,4 +1,5 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { taxonGroupSchema, type TaxonGroup } from '@fernlark/contract';
 import { z } from 'zod';
@@ -18,18 +19,18 @@ const profileFileSchema = z.compile(taxonProfileSchema, { strict: true });
 export async function loadProfileFiles(dataDirectory: string): Promise<ProfileFile[]> {
   const profileDirectory = path.join(dataDirectory, 'profiles');
   const relativePaths = await readdir(profileDirectory, { recursive: true });
-  return Promise.all(
-    relativePaths
-      .filter((relativePath) => relativePath.endsWith('.json'))
-      .sort()
-      .map(async (relativePath) => {
-        const filePath = path.join(profileDirectory, relativePath);
-        return {
-          taxonGroup: taxonGroupSchema.parse(path.dirname(relativePath)),
-          profile: parseDataFile(filePath, await readFile(filePath, 'utf8'), profileFileSchema),
-        };
-      }),
-  );
+  return relativePaths
+    .filter((relativePath) => relativePath.endsWith('.json'))
+    .sort()
+    .map((relativePath) => {
+      const filePath = path.join(profileDirectory, relativePath);
+      // For hundreds of small files, synchronous reads take a fraction of the time.
+      const text = readFileSync(filePath, 'utf8');
+      return {
+        taxonGroup: taxonGroupSchema.parse(path.dirname(relativePath)),
+        profile: parseDataFile(filePath, text, profileFileSchema),
+      };
+    });
 }
 
 /** Returns the profiles of the groups and of their species as one list. */
