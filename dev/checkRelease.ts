@@ -100,6 +100,6 @@ try {
   const emulators = await startFirebaseEmulators({ emulatorNames: ['auth', 'functions'], projectDirectory });
   await checkRunningFunctions().finally(emulators.stop);
 } finally {
-  await rm(projectDirectory, { recursive: true });
+  await rm(projectDirectory, { recursive: true, force: true });
 }
 console.log('The release bundle installs and answers sound, photo and chat requests.');

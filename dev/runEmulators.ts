@@ -2,7 +2,7 @@ import { program } from 'commander';
 import { execa } from 'execa';
 import { OFFLINE_ENVIRONMENT } from '../scripts/offlineSettings';
 import { getAuthEmulatorUrl, getFunctionsEmulatorUrl, LOOPBACK_HOST } from './emulatorSettings';
-import { EMULATOR_PROJECT_DIRECTORY, startDevEmulators } from './server/devEmulators';
+import { startDevEmulators } from './server/devEmulators';
 import { startFirebaseEmulators } from './server/firebaseEmulators';
 import { waitForExitSignal } from './server/waitForExitSignal';
 
@@ -19,10 +19,7 @@ const [commandName, ...commandArguments] = program.args;
 
 const exitSignal = waitForExitSignal();
 const emulators = firestore
-  ? await startFirebaseEmulators({
-      emulatorNames: ['firestore'],
-      projectDirectory: EMULATOR_PROJECT_DIRECTORY,
-    })
+  ? await startFirebaseEmulators({ emulatorNames: ['firestore'] })
   : await startDevEmulators({ fakeModels });
 
 if (commandName) {

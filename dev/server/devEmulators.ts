@@ -1,12 +1,7 @@
 import path from 'node:path';
-import { PORT_OFFSET } from '@fernlark/dev/emulatorSettings';
 import { context } from 'esbuild';
 import { createBundleDirectory, getBuildOptions } from '../../scripts/release/functionsBundle';
-import { FUNCTIONS_DIRECTORY } from '../../scripts/repositoryPaths';
-import { type RunningEmulators, startFirebaseEmulators } from './firebaseEmulators';
-
-/** Apart from the release bundle, so that `firebase deploy` can never ship a fake. */
-export const EMULATOR_PROJECT_DIRECTORY = path.join(FUNCTIONS_DIRECTORY, 'dist', `emulator-${PORT_OFFSET}`);
+import { createProjectPath, type RunningEmulators, startFirebaseEmulators } from './firebaseEmulators';
 
 export interface DevEmulatorOptions {
   fakeModels?: boolean;
@@ -18,7 +13,8 @@ export interface DevEmulatorOptions {
 /** Bundles the dev entry of the functions and starts the Auth and Functions emulators on it. */
 export async function startDevEmulators(options: DevEmulatorOptions = {}): Promise<RunningEmulators> {
   const entryFile = options.fakeModels ? 'dev/functionsWithFakeModels.ts' : 'dev/functions.ts';
-  const bundleDirectory = path.join(EMULATOR_PROJECT_DIRECTORY, 'bundle');
+  const projectDirectory = createProjectPath();
+  const bundleDirectory = path.join(projectDirectory, 'bundle');
   await createBundleDirectory(bundleDirectory);
 
   const buildContext = await context(getBuildOptions(entryFile, bundleDirectory));
@@ -27,7 +23,7 @@ export async function startDevEmulators(options: DevEmulatorOptions = {}): Promi
     if (options.watch) await buildContext.watch();
     const emulators = await startFirebaseEmulators({
       emulatorNames: ['auth', 'functions'],
-      projectDirectory: EMULATOR_PROJECT_DIRECTORY,
+      projectDirectory,
       listenHost: options.listenHost,
     });
     return { ...emulators, exited: emulators.exited.finally(() => buildContext.dispose()) };

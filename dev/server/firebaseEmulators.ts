@@ -1,4 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import {
@@ -9,7 +10,7 @@ import {
 } from '@fernlark/dev/emulatorSettings';
 import { execa } from 'execa';
 import { OFFLINE_TOOL_ENVIRONMENT } from '../../scripts/offlineSettings';
-import { REPOSITORY_DIRECTORY } from '../../scripts/repositoryPaths';
+import { FUNCTIONS_DIRECTORY, REPOSITORY_DIRECTORY } from '../../scripts/repositoryPaths';
 
 export const FIRESTORE_EMULATOR_PORT = FUNCTIONS_EMULATOR_PORT + 1;
 const HUB_PORT = FUNCTIONS_EMULATOR_PORT + 3;
@@ -21,8 +22,8 @@ const NODE_VERSION_WARNING = "doesn't match your global version";
 
 export interface FirebaseEmulatorOptions {
   emulatorNames: ('auth' | 'functions' | 'firestore')[];
-  /** Receives firebase.json and the CLI's logs. The Functions emulator serves its subdirectory `bundle`. */
-  projectDirectory: string;
+  /** Receives firebase.json and is deleted on exit. The Functions emulator serves its subdirectory `bundle`. */
+  projectDirectory?: string;
   /** The address that the Auth and Functions emulators listen on. */
   listenHost?: string;
 }
@@ -31,6 +32,11 @@ export interface RunningEmulators {
   /** Resolves when the Firebase CLI has exited, for any reason. */
   exited: Promise<unknown>;
   stop: () => Promise<void>;
+}
+
+/** Unique, so that a run never replaces the bundle of another run or the one that `firebase deploy` ships. */
+export function createProjectPath(): string {
+  return path.join(FUNCTIONS_DIRECTORY, 'dist', `emulator-${randomUUID()}`);
 }
 
 function createFirebaseConfig(listenHost: string) {
@@ -56,7 +62,7 @@ function createFirebaseConfig(listenHost: string) {
 /** Starts the Firebase CLI and resolves once it is ready. Its warnings and errors go to stderr. */
 export async function startFirebaseEmulators({
   emulatorNames,
-  projectDirectory,
+  projectDirectory = createProjectPath(),
   listenHost = LOOPBACK_HOST,
 }: FirebaseEmulatorOptions): Promise<RunningEmulators> {
   await mkdir(projectDirectory, { recursive: true });
@@ -81,6 +87,7 @@ export async function startFirebaseEmulators({
     reject: false,
     forceKillAfterDelay: 20_000,
   })`firebase emulators:start --project ${EMULATOR_PROJECT_ID} --only ${emulatorNames.join(',')}`;
+  const exited = firebase.then(() => rm(projectDirectory, { recursive: true, force: true }));
 
   const startupLines: string[] = [];
   const outputLines = createInterface({ input: firebase.stdout });
@@ -90,16 +97,20 @@ export async function startFirebaseEmulators({
     );
     outputLines.on('close', () => resolve(false));
   });
-  if (!isReady) throw new Error(`The Firebase emulators did not start:\n${startupLines.join('\n')}`);
+  if (!isReady) {
+    await exited;
+    const remedy = 'If a port is taken, set EXPO_PUBLIC_PORT_OFFSET to a multiple of 10.';
+    throw new Error(['The Firebase emulators did not start.', ...startupLines, remedy].join('\n'));
+  }
 
   outputLines.removeAllListeners('line').on('line', (line) => {
     if (RELAYED_LINE_PATTERN.test(line) && !line.includes(NODE_VERSION_WARNING)) console.error(line);
   });
   return {
-    exited: firebase,
+    exited,
     stop: async () => {
       firebase.kill();
-      await firebase;
+      await exited;
     },
   };
 }
