@@ -1,11 +1,16 @@
-import { MEDIA_COLORS } from '@fernlark/mobile/app/theme';
-import Svg, { Rect } from 'react-native-svg';
+import { Drawing } from './Drawing';
+import { PALETTE } from './drawings/palette';
+import { SCENE, SCENE_VIEW_BOX } from './drawings/scene';
 
 /** A full-width scene on the spectrogram's background. */
 export function LarkScene({ height }: { height: number }) {
   return (
-    <Svg width="100%" height={height}>
-      <Rect width="100%" height={height} fill={MEDIA_COLORS.spectrogram} />
-    </Svg>
+    <Drawing
+      shapes={SCENE}
+      viewBox={SCENE_VIEW_BOX}
+      width="100%"
+      height={height}
+      backgroundColor={PALETTE.background}
+    />
   );
 }

@@ -1,8 +1,8 @@
-import { TaxonGlyph } from './TaxonGlyph';
+import { Drawing } from './Drawing';
+import { SPOT_VIEW_BOX, SPOTS } from './drawings/spots';
 
-export type IllustrationName =
-  'listening' | 'microphone' | 'camera' | 'map' | 'search' | 'offline' | 'problem' | 'celebration' | 'chat';
+export type IllustrationName = keyof typeof SPOTS;
 
-export function SpotIllustration({ size }: { name: IllustrationName; size: number }) {
-  return <TaxonGlyph taxonGroup={null} size={size} />;
+export function SpotIllustration({ name, size }: { name: IllustrationName; size: number }) {
+  return <Drawing shapes={SPOTS[name]} viewBox={SPOT_VIEW_BOX} width={size} height={size} />;
 }

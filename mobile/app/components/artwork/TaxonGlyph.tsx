@@ -1,12 +1,17 @@
 import type { TaxonGroup } from '@fernlark/contract';
-import { MEDIA_COLORS } from '@fernlark/mobile/app/theme';
-import Svg, { Rect } from 'react-native-svg';
+import { Drawing } from './Drawing';
+import { GLYPH_VIEW_BOX, TAXON_GLYPHS, UNIDENTIFIED_GLYPH } from './drawings/glyphs';
 
 /** A square tile. A null `taxonGroup` gives the tile of an unidentified find. */
-export function TaxonGlyph({ size }: { taxonGroup: TaxonGroup | null; size: number }) {
+export function TaxonGlyph({ taxonGroup, size }: { taxonGroup: TaxonGroup | null; size: number }) {
+  const { background, shapes } = taxonGroup ? TAXON_GLYPHS[taxonGroup] : UNIDENTIFIED_GLYPH;
   return (
-    <Svg width={size} height={size}>
-      <Rect width={size} height={size} fill={MEDIA_COLORS.spectrogram} />
-    </Svg>
+    <Drawing
+      shapes={shapes}
+      viewBox={GLYPH_VIEW_BOX}
+      width={size}
+      height={size}
+      backgroundColor={background}
+    />
   );
 }
