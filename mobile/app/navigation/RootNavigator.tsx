@@ -20,6 +20,7 @@ import { getNavigationTheme, TEXT_STYLES, useAppTheme } from '@fernlark/mobile/a
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -32,89 +33,96 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={getNavigationTheme(theme)} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={({ navigation }) => ({
-          headerTitleAlign: 'center',
-          headerTitleStyle: TEXT_STYLES.heading,
-          headerLeft: () => (
-            <IconButton
-              icon="chevron-left"
-              size={32}
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          ),
-        })}
-      >
-        {access === 'granted' ? (
-          <>
-            <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+      {/* A screen's sheet renders in this host, where it covers the tab bar and can still navigate. */}
+      <Portal.Host>
+        <Stack.Navigator
+          screenOptions={({ navigation }) => ({
+            headerTitleAlign: 'center',
+            headerTitleStyle: { ...TEXT_STYLES.heading, fontFamily: 'System' },
+            headerLeft: () => (
+              <IconButton
+                icon="chevron-left"
+                size={32}
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            ),
+          })}
+        >
+          {access === 'granted' ? (
+            <>
+              <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+              <Stack.Screen
+                name="Recorder"
+                component={RecorderScreen}
+                options={{ title: t('recorder.title') }}
+              />
+              <Stack.Screen
+                name="PhotoSource"
+                component={PhotoSourceScreen}
+                options={{ title: t('photoSource.title') }}
+              />
+              <Stack.Screen name="Camera" component={CameraScreen} options={{ title: t('camera.title') }} />
+              <Stack.Screen
+                name="Analyzing"
+                component={AnalyzingScreen}
+                options={{ title: t('analyzing.title'), animation: 'fade' }}
+              />
+              <Stack.Screen
+                name="Result"
+                component={ResultScreen}
+                options={{ title: t('result.title'), animation: 'fade' }}
+              />
+              <Stack.Screen
+                name="FindDetail"
+                component={FindDetailScreen}
+                options={{ title: t('detail.title') }}
+              />
+              <Stack.Screen
+                name="PhotoViewer"
+                component={PhotoViewerScreen}
+                options={{ title: t('photoViewer.title'), animation: 'fade' }}
+              />
+              <Stack.Screen
+                name="EditSpecies"
+                component={EditSpeciesScreen}
+                options={{ title: t('editSpecies.title') }}
+              />
+              <Stack.Screen
+                name="PinPicker"
+                component={PinPickerScreen}
+                options={{ title: t('pinPicker.title') }}
+              />
+              <Stack.Screen name="Chat" component={ChatScreen} options={{ headerShown: false }} />
+              <Stack.Screen
+                name="SpeciesFinds"
+                component={SpeciesFindsScreen}
+                options={{ title: t('finds.title') }}
+              />
+              <Stack.Screen
+                name="Practice"
+                component={PracticeScreen}
+                options={{ title: t('practice.title') }}
+              />
+            </>
+          ) : (
+            <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
+          )}
+          {/* The key closes these screens when access changes, so that the stack always starts at Home or Paywall. */}
+          <Stack.Group navigationKey={access}>
             <Stack.Screen
-              name="Recorder"
-              component={RecorderScreen}
-              options={{ title: t('recorder.title') }}
+              name="Settings"
+              component={SettingsScreen}
+              options={{ title: t('settings.title') }}
             />
             <Stack.Screen
-              name="PhotoSource"
-              component={PhotoSourceScreen}
-              options={{ title: t('photoSource.title') }}
+              name="Info"
+              component={InfoScreen}
+              options={({ route }) => ({ title: t(`info.${route.params.topic}.title`) })}
             />
-            <Stack.Screen name="Camera" component={CameraScreen} options={{ title: t('camera.title') }} />
-            <Stack.Screen
-              name="Analyzing"
-              component={AnalyzingScreen}
-              options={{ title: t('analyzing.title'), animation: 'fade' }}
-            />
-            <Stack.Screen
-              name="Result"
-              component={ResultScreen}
-              options={{ title: t('result.title'), animation: 'fade' }}
-            />
-            <Stack.Screen
-              name="FindDetail"
-              component={FindDetailScreen}
-              options={{ title: t('detail.title') }}
-            />
-            <Stack.Screen
-              name="PhotoViewer"
-              component={PhotoViewerScreen}
-              options={{ title: t('photoViewer.title'), animation: 'fade' }}
-            />
-            <Stack.Screen
-              name="EditSpecies"
-              component={EditSpeciesScreen}
-              options={{ title: t('editSpecies.title') }}
-            />
-            <Stack.Screen
-              name="PinPicker"
-              component={PinPickerScreen}
-              options={{ title: t('pinPicker.title') }}
-            />
-            <Stack.Screen name="Chat" component={ChatScreen} options={{ headerShown: false }} />
-            <Stack.Screen
-              name="SpeciesFinds"
-              component={SpeciesFindsScreen}
-              options={{ title: t('finds.title') }}
-            />
-            <Stack.Screen
-              name="Practice"
-              component={PracticeScreen}
-              options={{ title: t('practice.title') }}
-            />
-          </>
-        ) : (
-          <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
-        )}
-        {/* The key closes these screens when access changes, so that the stack always starts at Home or Paywall. */}
-        <Stack.Group navigationKey={access}>
-          <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
-          <Stack.Screen
-            name="Info"
-            component={InfoScreen}
-            options={({ route }) => ({ title: t(`info.${route.params.topic}.title`) })}
-          />
-        </Stack.Group>
-      </Stack.Navigator>
+          </Stack.Group>
+        </Stack.Navigator>
+      </Portal.Host>
     </NavigationContainer>
   );
 }

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const BAR_COUNT = 44;
-const QUIETEST_DB = -60;
+/** A distant bird reaches a phone at about -55 dBFS, and must still move the meter. */
+const QUIETEST_DB = -70;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 180;
 const GROW_DURATION_MS = 120;
@@ -14,9 +15,8 @@ const LevelBar = memo(function LevelBar({ levelDb }: { levelDb: number }) {
   const level = Math.min(1, Math.max(0, 1 - levelDb / QUIETEST_DB));
   const height = useSharedValue(MIN_BAR_HEIGHT);
   useEffect(() => {
-    // The exponent keeps background noise low, so that calls stand out.
     height.set(
-      withTiming(Math.max(MIN_BAR_HEIGHT, level ** 1.5 * MAX_BAR_HEIGHT), { duration: GROW_DURATION_MS }),
+      withTiming(Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT), { duration: GROW_DURATION_MS }),
     );
   }, [height, level]);
   const style = useAnimatedStyle(() => ({ height: height.get() }));
