@@ -15,16 +15,21 @@ function normalizeValues(values: Float32Array, baseline: number): Float32Array {
   return values.map((value) => (range > 0 ? Math.max(0, value - baseline) / range : 0));
 }
 
+function interpolateAt(values: Float32Array, position: number): number {
+  const index = Math.floor(position);
+  const value = values[index] ?? 0;
+  return value + ((values[Math.ceil(position)] ?? 0) - value) * (position - index);
+}
+
 /** Interpolates bilinearly between the cells. A point outside the map's view has no evidence. */
 export function sampleMap({ view, values, cellAnchor }: ActivationMap, point: Point): number {
   if (!containsPoint(view, point)) return 0;
   const side = Math.sqrt(values.length);
   const x = clamp(((point.x - view.x) / view.w) * side - cellAnchor, 0, side - 1);
   const y = clamp(((point.y - view.y) / view.h) * side - cellAnchor, 0, side - 1);
-  const interpolateRow = (row: number) =>
-    (values[row * side + Math.floor(x)] ?? 0) * (1 - (x % 1)) +
-    (values[row * side + Math.ceil(x)] ?? 0) * (x % 1);
-  return interpolateRow(Math.floor(y)) * (1 - (y % 1)) + interpolateRow(Math.ceil(y)) * (y % 1);
+  const upperValue = interpolateAt(values, Math.floor(y) * side + x);
+  const lowerValue = interpolateAt(values, Math.ceil(y) * side + x);
+  return upperValue + (lowerValue - upperValue) * (y - Math.floor(y));
 }
 
 /** Returns the centre of the cell at `index` in a square grid of `side` cells over `view`. */
