@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { createToneSamples, encodeWav } from '@fernlark/dev/server/syntheticAudio';
 import sharp from 'sharp';
 import { ASSET_DIRECTORIES } from '../../../scripts/repositoryPaths';
+import { createToneSamples, encodeWav } from './syntheticAudio';
 
 export const SAMPLE_FILES = {
   robin: path.join(ASSET_DIRECTORIES.modelDirectory, 'sample-european-robin.m4a'),
