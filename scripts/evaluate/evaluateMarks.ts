@@ -1,21 +1,19 @@
 import { readFile } from 'node:fs/promises';
+import { loadEnsembleClassifier } from '@fernlark/functions/src/photo/ensembleClassifier';
 import { getArea, type Box } from '@fernlark/functions/src/photo/geometry';
 import { FALLBACK_LABEL } from '@fernlark/functions/src/photo/markLabels';
 import type { PhotoClassifier } from '@fernlark/functions/src/photo/photoClassifier';
-import type { PhotoIdentifier } from '@fernlark/functions/src/photo/photoIdentifier';
 import { decodeImage, type RgbImage } from '@fernlark/functions/src/photo/rgbImage';
 import { rollUpScores } from '@fernlark/functions/src/photo/taxonScores';
+import { createPipelines } from '@fernlark/functions/src/pipelines';
 import fc from 'fast-check';
 import { getMedian } from '../benchmark/measurement';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
+import { readManifest } from './manifest';
 import { formatShare } from './report';
 
 const GREY = 128;
 const RANDOM_SEED = 1;
-
-export interface MarkEvaluationDependencies {
-  identifyPhoto: PhotoIdentifier;
-  classifier: PhotoClassifier;
-}
 
 function greyOutBoxes({ pixels, width, height }: RgbImage, boxes: Box[]): RgbImage {
   const greyedPixels = Uint8Array.from(pixels);
@@ -48,10 +46,9 @@ async function getProbability(classifier: PhotoClassifier, image: RgbImage, scie
  * Prints, for the first candidate of each file, how many have descriptive labels, and the deletion test: the
  * share of the confidence that remains when the marks are greyed out, against random boxes of the same size.
  */
-export async function evaluateMarks(
-  filePaths: string[],
-  { identifyPhoto, classifier }: MarkEvaluationDependencies,
-): Promise<void> {
+async function evaluateMarks(filePaths: string[]): Promise<void> {
+  const identifyPhoto = await createPipelines(ASSET_DIRECTORIES).loadPhotoIdentifier();
+  const classifier = await loadEnsembleClassifier(ASSET_DIRECTORIES);
   const labelLists: string[][] = [];
   const trials: { area: number; markedShare: number; randomShare: number }[] = [];
   for (const [index, filePath] of filePaths.entries()) {
@@ -88,3 +85,10 @@ Median of ${trials.length} answers:
   Confidence left without the marks: ${formatMedian('markedShare')}
   Confidence left without random boxes of the same size: ${formatMedian('randomShare')}`);
 }
+
+const [directory] = process.argv.slice(2);
+if (directory === undefined) {
+  console.error('Usage: npm run evaluate:marks -- <directory>');
+  process.exit(2);
+}
+await evaluateMarks((await readManifest(directory)).map(({ filePath }) => filePath));
