@@ -50,6 +50,7 @@ export function formatAccuracyReport(results: EvaluationResult[], rankLimit: num
     formatGroupRow('all', animalResults, rankLimit),
     '',
     `False animals: ${formatShare(nonAnimalResults, ({ candidates }) => candidates.length > 0)}`,
+    `Refused files, counted as wrong: ${results.filter(({ isRefused }) => isRefused).length}`,
     ...formatMultiSpeciesLines(results),
   ].join('\n');
 }

@@ -16,6 +16,7 @@ export type Identifier = (
 export interface EvaluationResult {
   item: EvaluationItem;
   candidates: EvaluatedCandidate[];
+  isRefused?: boolean;
 }
 
 /** Identifies the items one at a time. A refused file is named on stderr and counts as having no candidate. */
@@ -32,7 +33,7 @@ export async function identifyItems(
     } catch (error) {
       if (!(error instanceof ApiError) || error.code === 'model_unavailable') throw error;
       console.error(`${item.filePath}: ${error.code}: ${error.message}`);
-      results.push({ item, candidates: [] });
+      results.push({ item, candidates: [], isRefused: true });
     }
   }
   return results;

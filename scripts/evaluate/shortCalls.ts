@@ -1,4 +1,4 @@
-import { createNoiseSamples, encodeWav, mixSamples } from '@fernlark/dev/server/syntheticAudio';
+import { createNoiseSamples, encodeWav, mixSamples } from '@fernlark/dev/server/testing/syntheticAudio';
 import { readRecording } from '@fernlark/functions/src/sound/recording';
 import { MODEL_SAMPLE_RATE } from '@fernlark/functions/src/sound/soundClassifier';
 import { randomLcg } from 'd3-random';

@@ -2,16 +2,27 @@ import path from 'node:path';
 import { ASSET_DIRECTORIES, REPOSITORY_DIRECTORY } from '../repositoryPaths';
 import { downloadModelFiles, type ModelFailure } from './downloadModelFiles';
 import { MODEL_FILES } from './modelManifest';
+import { convertPhotoModels } from './photo/convertPhotoModels';
 
 const { modelDirectory } = ASSET_DIRECTORIES;
 
-/** Fills the model directory, with progress on stdout. Returns the files that failed; see `formatModelFailures`. */
+/** Fills the model directory and converts the photo models, with progress on stdout. Returns the files that failed; see `formatModelFailures`. */
 export async function downloadModels(): Promise<ModelFailure[]> {
   const mirrorDirectory = path.resolve(
     REPOSITORY_DIRECTORY,
     process.env.MODEL_MIRROR_DIRECTORY ?? '../shared/models',
   );
-  return downloadModelFiles(MODEL_FILES, { modelDirectory, mirrorDirectory, log: console.log });
+  const failures = await downloadModelFiles(MODEL_FILES, {
+    modelDirectory,
+    mirrorDirectory,
+    log: console.log,
+  });
+  try {
+    await convertPhotoModels(modelDirectory);
+  } catch (error) {
+    failures.push({ fileName: 'converted photo models', reason: String(error) });
+  }
+  return failures;
 }
 
 /** Names the failed files and the remedies. */

@@ -10,8 +10,9 @@ export function sliceFrames(frameValues: Float32Array, { startSec, endSec }: Tim
 }
 
 export function sumFrames(frameValues: Float32Array, span: TimeSpan): number {
+  const values = sliceFrames(frameValues, span);
   let sum = 0;
-  for (const value of sliceFrames(frameValues, span)) sum += value;
+  for (let index = 0; index < values.length; index++) sum += values[index] ?? 0;
   return sum;
 }
 
@@ -20,6 +21,7 @@ export function computeActivity(levels: Spectrogram, bandWeights?: number[]): Fl
   const activity = new Float32Array(levels[0]?.length ?? 0);
   for (const [band, row] of levels.entries()) {
     const weight = bandWeights?.[band] ?? 1;
+    if (weight === 0) continue;
     for (let frame = 0; frame < row.length; frame++) {
       const level = row[frame] ?? 0;
       activity[frame] = (activity[frame] ?? 0) + weight * level * level;

@@ -1,40 +1,76 @@
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import type { AudioData } from 'audio-decode';
 import pLimit from 'p-limit';
 
 const DECODE_TIMEOUT_MS = 8000;
+const MAX_HEAP_MB = 128;
 
-/** Inline, so that it runs unchanged from the sources and from a bundle. A failed decode ends the worker. */
-const WORKER_SOURCE = `
-  import('node:worker_threads').then(({ parentPort }) => parentPort.on('message', async (bytes) => {
-    const { default: decode } = await import('audio-decode');
-    parentPort.postMessage(await decode(bytes));
-  }));
+/** Inline, so that it runs unchanged from the sources and from a bundle. A failed decode ends the process. */
+const DECODER_SOURCE = `
+  process.on('message', async (bytes) => {
+    const { default: decode } = await import(process.argv[1]);
+    process.send(await decode(bytes));
+  });
 `;
 
 const runExclusively = pLimit(1);
-let idleWorker: Worker | undefined;
+let idleDecoder: ChildProcess | undefined;
+
+function spawnDecoder(): ChildProcess {
+  const libraryUrl = pathToFileURL(createRequire(import.meta.url).resolve('audio-decode')).href;
+  const decoder = spawn(
+    process.execPath,
+    [`--max-old-space-size=${MAX_HEAP_MB}`, '--eval', DECODER_SOURCE, libraryUrl],
+    {
+      env: { ...process.env, NODE_OPTIONS: '' },
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      serialization: 'advanced',
+    },
+  );
+  // The decoder exits when its channel closes, so it must not keep this process alive.
+  decoder.unref();
+  decoder.channel?.unref();
+  return decoder;
+}
+
+async function requestDecode(decoder: ChildProcess, audio: Buffer): Promise<AudioData> {
+  const controller = new AbortController();
+  const abortOnExit = () => controller.abort(new Error('The decoder process exited.'));
+  const timer = setTimeout(
+    () => controller.abort(new Error(`Decoding exceeded ${DECODE_TIMEOUT_MS} ms.`)),
+    DECODE_TIMEOUT_MS,
+  );
+  decoder.once('exit', abortOnExit);
+  try {
+    decoder.send(audio, (error) => {
+      if (error) controller.abort(error);
+    });
+    const [audioData] = (await once(decoder, 'message', { signal: controller.signal })) as [AudioData];
+    return audioData;
+  } finally {
+    clearTimeout(timer);
+    decoder.off('exit', abortOnExit);
+  }
+}
 
 /**
- * Decodes in a worker thread that is replaced after any failure. The WebAssembly codecs keep their memory between
- * calls, so a malformed file could otherwise hang the process or corrupt the next request's audio.
+ * Decodes in a child process that is replaced after any failure. A malformed sample table makes the library exhaust
+ * its heap, which aborts the whole process even from a worker thread, and its WebAssembly codecs keep their memory
+ * from one file to the next.
  */
 export function decodeAudio(audio: Buffer): Promise<AudioData> {
   return runExclusively(async () => {
-    const worker = idleWorker ?? new Worker(WORKER_SOURCE, { eval: true, execArgv: [] });
-    idleWorker = undefined;
-    worker.ref();
+    const decoder = idleDecoder?.connected ? idleDecoder : spawnDecoder();
+    idleDecoder = undefined;
     try {
-      worker.postMessage(audio);
-      const [audioData] = (await once(worker, 'message', {
-        signal: AbortSignal.timeout(DECODE_TIMEOUT_MS),
-      })) as [AudioData];
-      worker.unref();
-      idleWorker = worker;
+      const audioData = await requestDecode(decoder, audio);
+      idleDecoder = decoder;
       return audioData;
     } catch (error) {
-      await worker.terminate();
+      decoder.kill('SIGKILL');
       throw error;
     }
   });

@@ -6,10 +6,7 @@ export interface AudioHeader {
   channelCount: number;
 }
 
-/**
- * Reads the container without decoding audio. The duration comes from packet timestamps, because a browser's
- * MediaRecorder writes none. Throws if `audio` is not a readable audio file.
- */
+/** Reads the container without decoding audio. Throws if `audio` is not a readable audio file. */
 export async function readAudioHeader(audio: Buffer): Promise<AudioHeader> {
   const input = new Input({
     source: new BufferSource(audio),
@@ -18,8 +15,10 @@ export async function readAudioHeader(audio: Buffer): Promise<AudioHeader> {
   try {
     const track = await input.getPrimaryAudioTrack();
     if (!track) throw new Error('The file has no audio track.');
+    // A truncated file declares more than its packets hold; a browser's MediaRecorder declares less, or nothing.
+    const endSec = Math.max((await track.getDurationFromMetadata()) ?? 0, await track.computeDuration());
     return {
-      durationSec: (await track.computeDuration()) - Math.max(0, await track.getFirstTimestamp()),
+      durationSec: endSec - Math.max(0, await track.getFirstTimestamp()),
       sampleRate: await track.getSampleRate(),
       channelCount: await track.getNumberOfChannels(),
     };

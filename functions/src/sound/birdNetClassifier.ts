@@ -38,6 +38,11 @@ const BACKGROUND_SOUND_BY_NAME: Record<string, BackgroundSound> = {
   Music: 'music',
 };
 
+/** Drops the forty translated names, which would raise the peak memory. */
+function selectColumns(header: string[]): (string | false)[] {
+  return header.map((name) => ['scientific_name', 'common_name', 'taxon_group'].includes(name) && name);
+}
+
 function createSoundClass(row: LabelRow): SoundClass {
   const backgroundSound =
     BACKGROUND_SOUND_BY_NAME[row.scientific_name] ?? BACKGROUND_SOUND_BY_NAME[row.taxon_group];
@@ -54,7 +59,7 @@ function createSoundClass(row: LabelRow): SoundClass {
 
 export async function loadBirdNetClassifier(modelDirectory: string): Promise<SoundClassifier> {
   const labelTable = await readFile(resolveModelFile(modelDirectory, LABEL_FILE));
-  const classes = parse<LabelRow>(labelTable, { columns: true }).map(createSoundClass);
+  const classes = parse<LabelRow>(labelTable, { columns: selectColumns }).map(createSoundClass);
   const session = await createOnnxSession(modelDirectory, BIRDNET_MODEL_FILE, {
     intraOpNumThreads: THREAD_COUNT,
   });

@@ -53,7 +53,9 @@ export function findCallSpan(windows: SpeciesWindow[], levels: Spectrogram, dura
   const { first, last } = findBout(windows, bestWindow);
   // Weighting by the bands of the best window ignores another animal that calls at a different pitch.
   const bandWeights = levels.map((row) => sumFrames(row, bestWindow) ** 2);
-  const bounds = [first, bestWindow, last].map((window) => trimWindow(window, levels, bandWeights));
+  const bounds = [...new Set([first, bestWindow, last])].map((window) =>
+    trimWindow(window, levels, bandWeights),
+  );
   const startSec = Math.min(...bounds.map((span) => span.startSec)) - MARGIN_SECONDS;
   const endSec = Math.max(...bounds.map((span) => span.endSec)) + MARGIN_SECONDS;
   return {

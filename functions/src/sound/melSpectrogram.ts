@@ -50,6 +50,7 @@ export function computeMelSpectrogram(samples: Float32Array): Spectrogram {
   const fft = new FFT(FFT_SIZE);
   const frameSamples = new Float64Array(FFT_SIZE);
   const spectrum = new Float64Array(2 * FFT_SIZE);
+  const binPowers = new Float64Array(FFT_SIZE / 2);
 
   for (let frame = 0; frame < frameCount; frame++) {
     const centredOffset = (frame + 0.5) * HOP_SAMPLE_COUNT - TAPER_SAMPLE_COUNT / 2;
@@ -59,12 +60,15 @@ export function computeMelSpectrogram(samples: Float32Array): Spectrogram {
       frameSamples[index] = (samples[offset + index] ?? 0) * (HANN_TAPER[index] ?? 0);
     }
     fft.realTransform(spectrum, frameSamples);
+    for (let bin = 0; bin < binPowers.length; bin++) {
+      const real = spectrum[2 * bin] ?? 0;
+      const imaginary = spectrum[2 * bin + 1] ?? 0;
+      binPowers[bin] = real * real + imaginary * imaginary;
+    }
     for (const { firstBin, weights, powers } of rows) {
       let power = 0;
       for (let index = 0; index < weights.length; index++) {
-        const real = spectrum[2 * (firstBin + index)] ?? 0;
-        const imaginary = spectrum[2 * (firstBin + index) + 1] ?? 0;
-        power += (weights[index] ?? 0) * (real * real + imaginary * imaginary);
+        power += (weights[index] ?? 0) * (binPowers[firstBin + index] ?? 0);
       }
       powers[frame] = power;
     }

@@ -8,6 +8,8 @@ import type { ScoredWindow } from './windowScores';
 
 /** The weight of a species' best window. The rest goes to the mean over all windows, weighted by their activity. */
 const BEST_WINDOW_WEIGHT = 0.35;
+/** The least score of an unmistakable call, however loud the other animals are. */
+const CLEAR_CALL_FLOOR = 0.5;
 /** Above 1, so that the foreground outweighs a background that sings for longer. */
 const ACTIVITY_EXPONENT = 1.5;
 /** About twice the activity of a window of steady noise. */
@@ -58,7 +60,9 @@ function poolScores(windows: SpeciesWindow[]): number {
   const activeScores = windows
     .filter(({ activity }) => activity > MAX_NOISE_ACTIVITY)
     .map(({ score }) => score);
-  return BEST_WINDOW_WEIGHT * Math.max(meanScore, ...activeScores) + (1 - BEST_WINDOW_WEIGHT) * meanScore;
+  const bestScore = Math.max(meanScore, ...activeScores);
+  const blendedScore = BEST_WINDOW_WEIGHT * bestScore + (1 - BEST_WINDOW_WEIGHT) * meanScore;
+  return Math.max(blendedScore, CLEAR_CALL_FLOOR * bestScore ** 2);
 }
 
 /** Pools each animal's window scores into one score. `activity` holds a value for each spectrogram frame. */

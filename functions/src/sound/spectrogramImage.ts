@@ -40,7 +40,7 @@ export async function renderSpectrogram(levels: Spectrogram): Promise<string> {
     }
   }
   const image = await sharp(pixels, { raw: { width, height: levels.length, channels: CHANNEL_COUNT } })
-    .webp({ quality: 80, effort: 2, smartSubsample: true })
+    .webp({ quality: 85, effort: 2 })
     .toBuffer();
   return `data:image/webp;base64,${image.toString('base64')}`;
 }

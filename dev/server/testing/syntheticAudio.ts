@@ -34,7 +34,11 @@ export function encodeWav(
   bitDepth: '8' | '16' | '24' | '32f' = '16',
 ): Buffer {
   const wav = new wavefile.WaveFile();
-  wav.fromScratch(channels.length, sampleRate, '32f', channels);
+  // wavefile converts with parseInt, which reads 6e-17 as 6, so the samples are first rounded to 24 bits.
+  const roundedChannels = channels.map((channel) =>
+    channel.map((sample) => Math.round(sample * 2 ** 23) / 2 ** 23),
+  );
+  wav.fromScratch(channels.length, sampleRate, '32f', roundedChannels);
   if (bitDepth !== '32f') wav.toBitDepth(bitDepth);
   return Buffer.from(wav.toBuffer());
 }
