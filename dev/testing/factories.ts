@@ -77,3 +77,7 @@ export function buildFind(overrides: Partial<Find> = {}): Find {
     : {};
   return { ...find, ...identifiedFields, ...overrides };
 }
+
+export function buildIdentifiedFind(names: object = ROBIN, overrides: Partial<Find> = {}): Find {
+  return buildFind({ species: { confidence: 0.82, photoPath: null, ...names }, ...overrides });
+}

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { PALETTE } from './components/artwork/drawings/palette';
 
 const lightColors = {
   background: '#F7F7F7',
@@ -44,11 +45,20 @@ export type AppTheme = MD3Theme & { colors: typeof lightColors };
 
 /** Colours on spectrograms, photos and the camera, which are the same in both themes. */
 export const MEDIA_COLORS = {
-  spectrogram: '#FCFDBF',
+  spectrogram: PALETTE.background,
   spectrogramText: '#1C1C1E',
   playhead: '#E31A1C',
   /** Reversed magma, from quiet to loud. */
-  magma: ['#FEC98D', '#FD9668', '#F1605D', '#CD4071', '#9E2F7F', '#721F81', '#440F76', '#180F3E'],
+  magma: [
+    PALETTE.peach,
+    PALETTE.orange,
+    PALETTE.coral,
+    PALETTE.rose,
+    PALETTE.magenta,
+    PALETTE.purple,
+    PALETTE.indigo,
+    PALETTE.ink,
+  ],
   black: '#000000',
   white: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',

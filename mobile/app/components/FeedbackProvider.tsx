@@ -4,7 +4,7 @@ import { LAYOUT, RADIUS, SPACING } from '@fernlark/mobile/app/theme';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
@@ -74,8 +74,11 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {question && <QuestionSheet {...question} />}
+      {/* A host of its own keeps the sheet inside the error boundary and below the message bar. */}
+      <Portal.Host>
+        {children}
+        {question && <QuestionSheet {...question} />}
+      </Portal.Host>
       {message !== null && (
         <Snackbar
           key={message}

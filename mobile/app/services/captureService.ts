@@ -17,6 +17,9 @@ export function createCaptureService(
   repository: FindRepository,
   { createId, crashReporter }: Pick<AppDependencies, 'createId' | 'crashReporter'>,
 ) {
+  // A second attempt to store a recording keeps its id, because the first may already have moved the file.
+  let lastRecording: { uri: string; findId: string } | undefined;
+
   /** Never waits for the fix: a late one is added when it arrives, unless the user has set a location. */
   async function addLiveFind(
     find: Find,
@@ -49,7 +52,8 @@ export function createCaptureService(
 
   return {
     addRecording(uri: string, durationSec: number, position: PendingPosition): Promise<string> {
-      const find = { ...createPendingFind(createId(), 'sound', new Date()), durationSec };
+      if (lastRecording?.uri !== uri) lastRecording = { uri, findId: createId() };
+      const find = { ...createPendingFind(lastRecording.findId, 'sound', new Date()), durationSec };
       return addLiveFind(find, { [find.mediaPath]: uri }, position);
     },
 

@@ -81,8 +81,10 @@ export function createFindRepository(
     /** `temporaryUris` maps each of the find's paths to the file that moves there. */
     addFind: (find: Find, temporaryUris: Record<string, string>) =>
       storage.runExclusive(async () => {
-        for (const [path, temporaryUri] of Object.entries(temporaryUris))
-          await mediaStore.put(path, { temporaryUri });
+        for (const [path, temporaryUri] of Object.entries(temporaryUris)) {
+          const wasMovedBefore = (await mediaStore.get(path)) !== null;
+          if (!wasMovedBefore) await mediaStore.put(path, { temporaryUri });
+        }
         await storage.writeFind(find);
       }),
 

@@ -9,6 +9,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { BlurredBackdrop } from './BlurredBackdrop';
 
 const MIN_FRAME_HEIGHT = 180;
 const MAX_FRAME_HEIGHT_FRACTION = 0.42;
@@ -61,9 +62,7 @@ export function MarkedPhoto({ find, marks, isFullScreen }: MarkedPhotoProps) {
 
   return (
     <View onLayout={handleLayout} style={[styles.frame, isFullScreen ? LAYOUT.fill : { height }]}>
-      {!isFullScreen && (
-        <Image source={thumbnailUri} blurRadius={24} style={[StyleSheet.absoluteFill, styles.backdrop]} />
-      )}
+      {!isFullScreen && <BlurredBackdrop uri={thumbnailUri} />}
       <Image
         source={uri}
         contentFit="contain"
@@ -88,7 +87,6 @@ export function MarkedPhoto({ find, marks, isFullScreen }: MarkedPhotoProps) {
 
 const styles = StyleSheet.create({
   frame: { backgroundColor: MEDIA_COLORS.black, overflow: 'hidden' },
-  backdrop: { opacity: 0.7 },
   box: {
     borderWidth: 2,
     borderColor: MEDIA_COLORS.white,

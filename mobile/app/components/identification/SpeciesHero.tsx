@@ -6,6 +6,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, Text, View } from 'react-native';
+import { BlurredBackdrop } from './BlurredBackdrop';
 
 interface SpeciesHeroProps {
   uri: string;
@@ -22,7 +23,7 @@ export function SpeciesHero({ uri, commonName, credit }: SpeciesHeroProps) {
   const creditText = [credit?.author ?? t('photo.commons'), credit?.licence].filter(Boolean).join(' · ');
   return (
     <View style={styles.hero}>
-      <Image source={uri} blurRadius={24} style={StyleSheet.absoluteFill} />
+      <BlurredBackdrop uri={uri} />
       <Image
         source={uri}
         contentFit="contain"

@@ -4,10 +4,9 @@ import { Notice } from '@fernlark/mobile/app/components/Notice';
 import { MAX_CHAT_MESSAGE_COUNT, type ChatMessage } from '@fernlark/mobile/app/datatypes/chatMessage';
 import type { IdentifiedFind } from '@fernlark/mobile/app/datatypes/find';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
-import { useLeaveGuard } from '@fernlark/mobile/app/hooks/useLeaveGuard';
 import { useIsOnline, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -25,7 +24,7 @@ export function Conversation({ find, messages }: { find: IdentifiedFind; message
   const isFull = messages.length >= MAX_CHAT_MESSAGE_COUNT;
   const canRetry = isOnline && !messages.some(({ state }) => state === 'sending');
 
-  const leave = useLeaveGuard(draft.trim() !== '', () =>
+  usePreventRemove(draft.trim() !== '', ({ data }) =>
     runAction(async () => {
       const discard = { value: 'discard', label: t('common.discard'), variant: 'danger' } as const;
       const choice = await askChoice({
@@ -33,7 +32,7 @@ export function Conversation({ find, messages }: { find: IdentifiedFind; message
         choices: [discard],
         dismissLabel: t('save.stay'),
       });
-      if (choice) leave(() => navigation.goBack());
+      if (choice) navigation.dispatch(data.action);
     }),
   );
 

@@ -15,9 +15,7 @@ const LevelBar = memo(function LevelBar({ levelDb }: { levelDb: number }) {
   const level = Math.min(1, Math.max(0, 1 - levelDb / QUIETEST_DB));
   const height = useSharedValue(MIN_BAR_HEIGHT);
   useEffect(() => {
-    height.set(
-      withTiming(Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT), { duration: GROW_DURATION_MS }),
-    );
+    height.set(withTiming(Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT), { duration: GROW_DURATION_MS }));
   }, [height, level]);
   const style = useAnimatedStyle(() => ({ height: height.get() }));
   const backgroundColor = MEDIA_COLORS.magma[Math.round(level * (MEDIA_COLORS.magma.length - 1))];

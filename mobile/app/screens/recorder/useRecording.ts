@@ -32,14 +32,15 @@ export function useRecording() {
     setState({ phase: 'failed' });
   }
 
-  async function startRecording(): Promise<void> {
-    if (!(await recorder.requestPermission())) return setState({ phase: 'refused' });
-    if (!isMounted.current) return;
+  /** Leaves the microphone off when the screen closes while the permission or the recorder is awaited. */
+  async function startRecording(): Promise<RecordingState> {
+    if (!(await recorder.requestPermission())) return { phase: 'refused' };
+    if (!isMounted.current) return { phase: 'stopping' };
     await recorder.start();
-    if (!isMounted.current) return void (await recorder.stop());
+    if (!isMounted.current) return recorder.stop().then(() => ({ phase: 'stopping' }));
     isRunning.current = true;
     playLightHaptic();
-    setState({ phase: 'recording' });
+    return { phase: 'recording' };
   }
 
   async function stopRecording(): Promise<void> {
@@ -63,7 +64,7 @@ export function useRecording() {
   }
 
   const stop = () => void stopRecording().catch(handleFailure);
-  const start = useEffectEvent(() => void startRecording().catch(handleFailure));
+  const start = useEffectEvent(() => void startRecording().then(setState, handleFailure));
 
   const poll = useEffectEvent(() => {
     const { isRecording, durationSec, levelDb } = recorder.getStatus();
