@@ -14,7 +14,7 @@ export const MAX_JSON_BYTES = 128 * 1024;
 export const REQUEST_TIMEOUT_MS = 25_000;
 
 export const MAX_CANDIDATE_COUNT = 5;
-/** A candidate must score above this value. */
+/** The first candidate must score above this value. A photo’s alternatives may score lower. */
 export const MIN_CONFIDENCE = 0.1;
 export const LOW_CONFIDENCE = 0.4;
 /** Smallest feature mark, as a fraction of the image area. */
