@@ -96,7 +96,9 @@ function createDescriptiveName(
   const group = groups.get(parentName ?? '')?.row;
   if (!group) return scientificName;
   if (group.commonName === group.name) return createDescriptiveName(scientificName, group.parent, groups);
-  return `${getGenus(scientificName)} ${group.commonName.replace(/(,| or ).*/, '')}`;
+  // Of alternatives such as "Trig or Sword-tailed Cricket", the longest says most.
+  const [groupName] = group.commonName.split(/, | or /).sort((first, second) => second.length - first.length);
+  return `${getGenus(scientificName)} ${groupName ?? group.commonName}`;
 }
 
 /** Compiles the rows of every bird, model label and profile, and of the other animals that people look up most. */

@@ -42,7 +42,8 @@ function listCommonNames({ source, requests }: SelectedSpecies): string[] {
     ...getNames('profile'),
     ...(source.taxonGroup === 'bird' ? source.commonNames : []),
     ...getNames('photo'),
-    ...getNames('sound'),
+    // A label that names two forms ("Pig or Wild Boar") stays out of the table, so that results keep it.
+    ...getNames('sound').filter((name) => !name.includes(' or ')),
     ...source.commonNames,
   ]);
 }

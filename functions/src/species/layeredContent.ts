@@ -4,8 +4,8 @@ import type { ContentTopic, Taxon, TopicText } from './taxon';
 
 export type TopicTextReader = (taxon: Taxon, topic: ContentTopic) => TopicText[];
 
-/** A wider answer warns when at least this share of its species do: true of snakes, not of birds. */
-const MIN_DANGEROUS_MEMBER_SHARE = 0.1;
+/** A wider answer warns when at least this share of its species do: true of snakes, not of moths. */
+const MIN_DANGEROUS_MEMBER_SHARE = 0.5;
 const DANGEROUS_MEMBERS_CAUTION =
   'Some animals of this group are venomous or otherwise dangerous. Keep well back, and never try to handle it.';
 

@@ -41,7 +41,7 @@ function createUnlistedTaxon(label: TaxonLabel, taxa: Taxon[]): Taxon {
   };
 }
 
-/** A label's own name survives when it names a group or a breed; a checklist's name gives way to the table's. */
+/** A label's own name survives when it names a group, a breed or two forms; a checklist's name gives way to the table's. */
 function chooseCommonName(label: TaxonLabel, taxon: Taxon): string {
   const labelKey = getNameKey(label.commonName);
   const replacedNames = taxon.rank === 'species' ? listNames(taxon) : [taxon.scientificName];
