@@ -15,24 +15,35 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { browserConnectivity, browserFileSharer, disableVoiceProcessing } from './browserDevices';
 import { browserKeyValueStore, loadBrowserMediaStore } from './browserStorage';
+import { storeFindSeeds, type FindSeed } from './findSeeds';
 
 async function startPreview(): Promise<void> {
   disableVoiceProcessing();
+  const mediaStore = await loadBrowserMediaStore();
+  // No `await` may precede `connectToEmulators` from here on: Auth would refresh a stored user at Google's host.
   const auth = initializeAuth(initializeApp(EMULATOR_FIREBASE_OPTIONS), {
     persistence: browserLocalPersistence,
   });
   const billingClient = createFakeBillingClient(browserKeyValueStore);
-  const mediaStore = await loadBrowserMediaStore();
+  const storageDependencies = {
+    keyValueStore: browserKeyValueStore,
+    mediaStore,
+    crashReporter: loggingCrashReporter,
+    createId: randomUUID,
+  };
   // For the browser console and the browser tests, such as `fernlark.setStoreState({ purchase: 'fails' })`.
   Object.assign(window, {
-    fernlark: { setStoreState: billingClient.setState, keyValueStore: browserKeyValueStore, mediaStore },
+    fernlark: {
+      setStoreState: billingClient.setState,
+      storeFinds: (seeds: FindSeed[]) => storeFindSeeds(seeds, storageDependencies),
+      keyValueStore: browserKeyValueStore,
+      mediaStore,
+    },
   });
 
   const App = createApp({
     ...connectToEmulators(auth, LOOPBACK_HOST),
-    keyValueStore: browserKeyValueStore,
-    mediaStore,
-    crashReporter: loggingCrashReporter,
+    ...storageDependencies,
     billingClient,
     useAudioRecorder: useDeviceRecorder,
     audioPlayer: devicePlayer,
@@ -41,7 +52,6 @@ async function startPreview(): Promise<void> {
     photoLibrary: devicePhotoLibrary,
     fileSharer: browserFileSharer,
     MapSurface: FakeMapSurface,
-    createId: randomUUID,
   });
   registerRootComponent(withFakeModelsBanner(App));
 }
