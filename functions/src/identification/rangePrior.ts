@@ -2,14 +2,20 @@ import type { ScoredLabel } from './label';
 import { areOverlapping } from './timeSpan';
 
 /** At this occurrence score and above, the prior leaves a score unchanged. */
-const EXPECTED_OCCURRENCE = 0.01;
-/** At this occurrence score and below, the prior applies in full. */
-const ABSENT_OCCURRENCE = 0.0001;
-/** The fraction of its score that an absent species loses when no expected species competes with it. */
-const MIN_PENALTY = 0.15;
-/** The largest penalty. It keeps a score of `LOW_CONFIDENCE` above `MIN_CONFIDENCE`. */
-const MAX_PENALTY = 0.72;
-/** An expected species that reaches this fraction of an absent species' score outranks it. */
+const EXPECTED_OCCURRENCE = 0.1;
+/** At this occurrence score and below, a species is marked as unusual and yields fully to an expected one. */
+const ABSENT_OCCURRENCE = 0.005;
+/** The occurrence score of a species from another continent. One just outside its range scores higher. */
+const REMOTE_OCCURRENCE = 0.00001;
+
+/** The fraction of its score that a remote species always loses. */
+const REMOTE_PENALTY = 0.22;
+/**
+ * The further fraction that an absent species loses to a close, expected one.
+ * Both penalties together keep a score of `LOW_CONFIDENCE` above `MIN_CONFIDENCE`.
+ */
+const COMPETITION_PENALTY = 0.52;
+/** An expected species is close once it reaches this fraction of the other's score. */
 const CLOSE_SCORE_RATIO = 0.3;
 
 export type WithRangePrior<Item> = Item & {
@@ -18,11 +24,11 @@ export type WithRangePrior<Item> = Item & {
   isUnusualHere: boolean;
 };
 
-/** 0 for an expected or uncovered species and 1 for an absent one, linear in the logarithm between them. */
-function getAbsence(occurrence: number | null): number {
+/** 0 for an expected or uncovered species and 1 at `lowestOccurrence`, linear in the logarithm between them. */
+function getRarity(occurrence: number | null, lowestOccurrence: number): number {
   if (occurrence === null || occurrence >= EXPECTED_OCCURRENCE) return 0;
-  if (occurrence <= ABSENT_OCCURRENCE) return 1;
-  return Math.log(EXPECTED_OCCURRENCE / occurrence) / Math.log(EXPECTED_OCCURRENCE / ABSENT_OCCURRENCE);
+  if (occurrence <= lowestOccurrence) return 1;
+  return Math.log(EXPECTED_OCCURRENCE / occurrence) / Math.log(EXPECTED_OCCURRENCE / lowestOccurrence);
 }
 
 /** Two labels compete unless they explain separate parts of a recording. */
@@ -38,15 +44,19 @@ export function applyRangePrior<Item extends ScoredLabel>(
   items: Item[],
   occurrences: (number | null)[],
 ): WithRangePrior<Item>[] {
-  const entries = items.map((item, index) => ({ item, absence: getAbsence(occurrences[index] ?? null) }));
-  return entries.map(({ item, absence }) => {
+  const entries = items.map((item, index) => ({
+    item,
+    absence: getRarity(occurrences[index] ?? null, ABSENT_OCCURRENCE),
+    remoteness: getRarity(occurrences[index] ?? null, REMOTE_OCCURRENCE),
+  }));
+  return entries.map(({ item, absence, remoteness }) => {
     const alternativeScores = entries
       .filter((other) => other.item !== item && areCompeting(item, other.item))
       .map((other) => other.item.score * (1 - other.absence));
     const closeScore = item.score * CLOSE_SCORE_RATIO;
     const bestAlternativeScore = Math.max(0, ...alternativeScores);
     const closeness = bestAlternativeScore >= closeScore ? 1 : bestAlternativeScore / closeScore;
-    const penalty = absence * (MIN_PENALTY + (MAX_PENALTY - MIN_PENALTY) * closeness);
-    return { ...item, confidence: item.score * (1 - penalty), isUnusualHere: absence > 0.5 };
+    const penalty = REMOTE_PENALTY * remoteness + COMPETITION_PENALTY * absence * closeness;
+    return { ...item, confidence: item.score * (1 - penalty), isUnusualHere: absence === 1 };
   });
 }

@@ -64,6 +64,14 @@ describe('the range prior', () => {
     expect(first?.confidence).toBeGreaterThan(LOW_CONFIDENCE);
   });
 
+  test('prefers a species just outside its range to one from another continent', async () => {
+    const [first] = await rankMatches([
+      { name: 'Turdus migratorius', score: 0.6, occurrence: 0 },
+      { name: 'Turdus torquatus', score: 0.56, occurrence: 0.002 },
+    ]);
+    expect(first).toMatchObject({ scientificName: 'Turdus torquatus', isUnusualHere: true });
+  });
+
   test('does not let a local species compete with a call at another time', async () => {
     const [first] = await rankMatches([
       { name: 'Ara macao', score: 0.9, occurrence: 0, span: { startSec: 0, endSec: 3 } },

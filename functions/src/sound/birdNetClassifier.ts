@@ -4,7 +4,7 @@ import { createOnnxSession, importOnnxRuntime, resolveModelFile } from '@fernlar
 import { parse } from 'csv-parse/sync';
 import type { SoundClass, SoundClassifier } from './soundClassifier';
 
-export const BIRDNET_MODEL_FILE = 'BirdNET+_V3.0_Global_12K_FP16_pruned.onnx';
+const MODEL_FILE = 'BirdNET+_V3.0_Global_12K_FP16_pruned.onnx';
 const LABEL_FILE = 'BirdNET+_V3.0_Global_12K_Labels.csv';
 const THREAD_COUNT = 2;
 
@@ -38,6 +38,12 @@ const BACKGROUND_SOUND_BY_NAME: Record<string, BackgroundSound> = {
   Music: 'music',
 };
 
+/** The model has one class for the farm animal and its wild ancestor. */
+const COMMON_NAME_OF_BOTH_FORMS: Record<string, string> = {
+  'Gallus gallus': 'Chicken or Red Junglefowl',
+  'Sus scrofa': 'Pig or Wild Boar',
+};
+
 /** Drops the forty translated names, which would raise the peak memory. */
 function selectColumns(header: string[]): (string | false)[] {
   return header.map((name) => ['scientific_name', 'common_name', 'taxon_group'].includes(name) && name);
@@ -51,7 +57,7 @@ function createSoundClass(row: LabelRow): SoundClass {
     kind: 'animal',
     label: {
       scientificName: row.scientific_name,
-      commonName: row.common_name,
+      commonName: COMMON_NAME_OF_BOTH_FORMS[row.scientific_name] ?? row.common_name,
       taxonGroup: TAXON_GROUP_BY_CLASS[row.taxon_group] ?? 'other',
     },
   };
@@ -60,7 +66,7 @@ function createSoundClass(row: LabelRow): SoundClass {
 export async function loadBirdNetClassifier(modelDirectory: string): Promise<SoundClassifier> {
   const labelTable = await readFile(resolveModelFile(modelDirectory, LABEL_FILE));
   const classes = parse<LabelRow>(labelTable, { columns: selectColumns }).map(createSoundClass);
-  const session = await createOnnxSession(modelDirectory, BIRDNET_MODEL_FILE, {
+  const session = await createOnnxSession(modelDirectory, MODEL_FILE, {
     intraOpNumThreads: THREAD_COUNT,
   });
   const { Tensor } = await importOnnxRuntime();

@@ -4,7 +4,6 @@ import {
   rankCandidates,
   type RankingDependencies,
 } from '@fernlark/functions/src/identification/ranking';
-import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
 import { computeActivity } from './activity';
 import { findBackgroundSound } from './backgroundSound';
 import { calibrateScore } from './calibration';
@@ -18,13 +17,12 @@ import { renderSpectrogram } from './spectrogramImage';
 
 export interface SoundIdentifierDependencies extends RankingDependencies {
   classifier: SoundClassifier;
-  catalog: Pick<SpeciesCatalog, 'getSpecies' | 'resolveLabel'>;
 }
 
 export type SoundIdentifier = (audio: Buffer, rangeHint: RangeHint | null) => Promise<IdentifySoundResponse>;
 
 export function createSoundIdentifier(dependencies: SoundIdentifierDependencies): SoundIdentifier {
-  const { classifier, catalog } = dependencies;
+  const { classifier } = dependencies;
 
   return async function identifySound(audio, rangeHint) {
     const samples = await readRecording(audio);
@@ -41,7 +39,7 @@ export function createSoundIdentifier(dependencies: SoundIdentifierDependencies)
       .filter(({ score }) => score >= MIN_RELEVANT_SCORE)
       .map((species) => ({
         label: species.label,
-        score: calibrateScore(species.score, catalog.resolveLabel(species.label).commonness),
+        score: calibrateScore(species.score),
         span: findCallSpan(species.windows, levels, durationSec),
       }));
     const candidates = await rankCandidates(scoredLabels, rangeHint, dependencies);

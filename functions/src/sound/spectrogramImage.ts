@@ -5,7 +5,7 @@ import type { Spectrogram } from './melSpectrogram';
 /** The darkest colour stands for at least this level, so that a clip of noise stays pale. */
 const MIN_FULL_SCALE_DB = 16;
 /** The darkest colour stands for at most this level, so that one loud sound does not fade the others. */
-const MAX_FULL_SCALE_DB = 36;
+const MAX_FULL_SCALE_DB = 44;
 const COLOUR_COUNT = 256;
 const CHANNEL_COUNT = 3;
 
