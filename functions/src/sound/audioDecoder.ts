@@ -8,11 +8,14 @@ import pLimit from 'p-limit';
 const DECODE_TIMEOUT_MS = 8000;
 const MAX_HEAP_MB = 128;
 
-/** Inline, so that it runs unchanged from the sources and from a bundle. A failed decode ends the process. */
+/**
+ * Inline, so that it runs unchanged from the sources and from a bundle. A failed decode ends the process.
+ * Sample buffers lie outside the heap, so they pile up unless they are collected after each file.
+ */
 const DECODER_SOURCE = `
   process.on('message', async (bytes) => {
     const { default: decode } = await import(process.argv[1]);
-    process.send(await decode(bytes));
+    process.send(await decode(bytes), () => gc());
   });
 `;
 
@@ -23,7 +26,7 @@ function spawnDecoder(): ChildProcess {
   const libraryUrl = pathToFileURL(createRequire(import.meta.url).resolve('audio-decode')).href;
   const decoder = spawn(
     process.execPath,
-    [`--max-old-space-size=${MAX_HEAP_MB}`, '--eval', DECODER_SOURCE, libraryUrl],
+    [`--max-old-space-size=${MAX_HEAP_MB}`, '--expose-gc', '--eval', DECODER_SOURCE, libraryUrl],
     {
       env: { ...process.env, NODE_OPTIONS: '' },
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
