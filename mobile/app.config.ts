@@ -23,6 +23,10 @@ function assertBuildVariables(profile: string): void {
   if (missingNames.length > 0) {
     throw new Error(`The ${profile} build needs these environment variables: ${missingNames.join(', ')}.`);
   }
+  // The app refuses any other URL at launch.
+  if (profile === 'production' && !environment.EXPO_PUBLIC_FUNCTIONS_URL?.startsWith('https://')) {
+    throw new Error('EXPO_PUBLIC_FUNCTIONS_URL must start with https://.');
+  }
 }
 
 const withLargerDatabase: ConfigPlugin = (config) =>
@@ -57,8 +61,12 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
-      // The finds must move to a new phone together with their media.
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+      infoPlist: {
+        // The finds must move to a new phone together with their media.
+        RCTAsyncStorageExcludeFromBackup: false,
+        // Without this text, "Save Image" in the share sheet terminates the app.
+        NSPhotoLibraryAddUsageDescription: 'Fernlark saves the photo of a find when you choose Save Image.',
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -92,7 +100,8 @@ export default function createConfig(): ExpoConfig {
             'Fernlark pins each find on your map and favours the species that live near you.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links Core Motion, and App Store Connect rejects the upload without this text.
+          motionUsagePermission: 'Fernlark does not use your motion or fitness data.',
         },
       ],
       [

@@ -24,6 +24,8 @@ export function createMemoryMediaStore() {
     remove: (path) => Promise.resolve(void files.delete(path)),
     list: () => Promise.resolve([...files.keys()]),
     uri: (path) => `${disk.directoryUri}/${path}`,
+    removeTemporaryFile: (uri) => void temporaryFiles.delete(uri),
+    clearTemporaryFiles: () => temporaryFiles.clear(),
   };
   return { ...store, files, temporaryFiles, disk };
 }

@@ -38,7 +38,7 @@ export function createTestPhone(storeState: Partial<FakeStoreState> = { subscrip
     locationProvider: createFakeLocation(),
     connectivityMonitor,
     photoLibrary: createFakePhotoLibrary(mediaStore),
-    fileSharer: { shareFile: jest.fn(async () => undefined) },
+    fileSharer: { shareFile: jest.fn(async () => undefined), removeSharedFile: jest.fn() },
     createId: randomUUID,
   };
 }

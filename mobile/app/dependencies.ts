@@ -24,6 +24,10 @@ export interface MediaStore {
   remove: (path: string) => Promise<void>;
   list: () => Promise<string[]>;
   uri: (path: string) => string;
+  /** Deletes a file of the recorder, the camera or the photo library. Ignores a missing file. */
+  removeTemporaryFile: (uri: string) => void;
+  /** Deletes all such files. Call only while no capture is in progress. */
+  clearTemporaryFiles: () => void;
 }
 
 export interface CrashReporter {
@@ -62,8 +66,8 @@ export interface AudioRecorder {
   start: () => Promise<void>;
   /** `durationSec` is 0 after a stop. `levelDb` is in dBFS. */
   getStatus: () => { isRecording: boolean; durationSec: number; levelDb: number };
-  /** Resolves to the URI of a temporary file. */
-  stop: () => Promise<string>;
+  /** Resolves to the URI of a temporary file, or to null when the recorder could not finish the file. */
+  stop: () => Promise<string | null>;
 }
 
 export type PlayerEvent =
@@ -111,6 +115,8 @@ export interface PhotoLibrary {
 
 export interface FileSharer {
   shareFile: (fileName: string, mimeType: string, content: Uint8Array<ArrayBuffer> | string) => Promise<void>;
+  /** Deletes the copy that the last share left for the receiving app. */
+  removeSharedFile: () => void;
 }
 
 export interface MapMarker {

@@ -15,6 +15,9 @@ export const ALLOWED_PERMISSIONS = [
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  // Never shown. App Store Connect rejects a binary that links expo-location's motion code without it.
+  'NSMotionUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

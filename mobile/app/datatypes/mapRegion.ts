@@ -24,12 +24,12 @@ const FIT_MARGIN_FACTOR = 1.5;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The Web Mercator ordinate of `latitude`, on the scale of degrees of longitude. */
-function toMercatorY(latitude: number): number {
+export function toMercatorY(latitude: number): number {
   const clampedLatitude = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, latitude));
   return Math.asinh(Math.tan(clampedLatitude * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
-function fromMercatorY(mercatorY: number): number {
+export function fromMercatorY(mercatorY: number): number {
   return Math.atan(Math.sinh(mercatorY * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 

@@ -1,8 +1,6 @@
-import { createProjection, type MapRegion, type Size } from '@fernlark/mobile/app/datatypes/mapRegion';
-import { wrapLongitude } from '@fernlark/mobile/app/datatypes/position';
 import type { MapMarker, MapSurfaceProps } from '@fernlark/mobile/app/dependencies';
 import { useAppTheme } from '@fernlark/mobile/app/theme';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import MapView, {
   Marker,
@@ -10,31 +8,12 @@ import MapView, {
   type MapMarker as NativeMarker,
   type Region,
 } from 'react-native-maps';
+import { fromNativeRegion, toNativeRegion } from './nativeRegion';
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const MOVE_DURATION_MS = 350;
 /** Long enough for a marker's icon font and first layout to be drawn. */
 const SNAPSHOT_TRACKING_MS = 1000;
-/** A region of 360 degrees has coinciding east and west edges, which the maps read as zero width. */
-const MAX_LONGITUDE_DELTA = 340;
-
-function toNativeRegion(region: MapRegion, size: Size): Region {
-  const { toPosition } = createProjection(region, size);
-  // Half the height, so that the width alone decides the zoom.
-  const latitudeDelta =
-    toPosition({ x: 0, y: size.height / 4 }).latitude -
-    toPosition({ x: 0, y: (size.height * 3) / 4 }).latitude;
-  return { ...region, latitudeDelta, longitudeDelta: Math.min(region.longitudeDelta, MAX_LONGITUDE_DELTA) };
-}
-
-/** Across the antimeridian, Android reports a negative delta and iOS a longitude above 180. */
-function fromNativeRegion({ latitude, longitude, longitudeDelta }: Region): MapRegion {
-  return {
-    latitude,
-    longitude: wrapLongitude(longitude),
-    longitudeDelta: longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
-  };
-}
 
 /** Android draws a marker as a bitmap, which has to be taken again once its image has loaded. */
 function SnapshotMarker({ marker }: { marker: MapMarker }) {
@@ -72,13 +51,27 @@ export function GoogleMapSurface({
 }: MapSurfaceProps) {
   const { colors, dark } = useAppTheme();
   const mapRef = useRef<MapView>(null);
-  const shownRegion = useRef(targetRegion);
+  const requestedRegion = useRef(targetRegion);
+  const isMovePending = useRef(false);
 
-  useEffect(() => {
-    if (shownRegion.current === targetRegion) return;
-    shownRegion.current = targetRegion;
+  function moveToTarget(): void {
+    isMovePending.current = true;
     mapRef.current?.animateToRegion(toNativeRegion(targetRegion, size), MOVE_DURATION_MS);
-  }, [targetRegion, size]);
+  }
+
+  const handleNewTarget = useEffectEvent(moveToTarget);
+  useEffect(() => {
+    if (requestedRegion.current === targetRegion) return;
+    requestedRegion.current = targetRegion;
+    handleNewTarget();
+  }, [targetRegion]);
+
+  function handleRegionChange(region: Region): void {
+    // Android's first events can report an empty region at 0, 0.
+    if (region.longitudeDelta === 0) return;
+    isMovePending.current = false;
+    onRegionChange?.(fromNativeRegion(region));
+  }
 
   return (
     <MapView
@@ -95,10 +88,9 @@ export function GoogleMapSurface({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.()}
-      // Android's first events can report an empty region at 0, 0.
-      onRegionChangeComplete={(region) =>
-        region.longitudeDelta !== 0 && onRegionChange?.(fromNativeRegion(region))
-      }
+      // A hidden Android map comes back with its earlier camera, and reports that it is ready again.
+      onMapReady={() => isMovePending.current && moveToTarget()}
+      onRegionChangeComplete={handleRegionChange}
     >
       {markers.map((marker) => (
         <SnapshotMarker key={marker.key} marker={marker} />

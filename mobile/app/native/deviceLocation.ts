@@ -1,6 +1,7 @@
 import type { Position } from '@fernlark/mobile/app/datatypes/position';
 import type { LocationProvider } from '@fernlark/mobile/app/dependencies';
 import * as Location from 'expo-location';
+import { createPermissionMethods } from './permissionMethods';
 
 const MAX_CACHED_AGE_MS = 5 * 60_000;
 const MAX_CACHED_ERROR_METRES = 500;
@@ -10,8 +11,10 @@ function toPosition({ coords: { latitude, longitude } }: Location.LocationObject
 }
 
 export const deviceLocation: LocationProvider = {
-  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+  ...createPermissionMethods(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
 
   async getCurrentPosition() {
     // Android's settings dialog would send the app to the background and end a recording.

@@ -12,15 +12,34 @@ function toPickedPhoto({ assets }: ImagePicker.ImagePickerResult): PickedPhoto |
   return asset ? { uri: asset.uri, origin: readGalleryOrigin(asset.exif ?? {}) } : null;
 }
 
-/** Encodes `image` again, which drops its metadata. `resize` also enlarges, and distorts when given both sides. */
-async function saveJpeg(image: ImageRef, maxSidePixels: number): Promise<string> {
-  const context = ImageManipulator.manipulate(image);
-  if (Math.max(image.width, image.height) > maxSidePixels) {
-    context.resize(image.width >= image.height ? { width: maxSidePixels } : { height: maxSidePixels });
+/** The caller releases the result: a decoded camera photo takes 50 MB or more outside the JavaScript heap. */
+async function renderImage(
+  source: string | ImageRef,
+  size?: { width: number } | { height: number },
+): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (size) context.resize(size);
+    return await context.renderAsync();
+  } finally {
+    context.release();
   }
-  const resizedImage = await context.renderAsync();
-  const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  return uri;
+}
+
+/** `resize` also enlarges, and distorts when given both sides. */
+function getReducedSize({ width, height }: ImageRef, maxSidePixels: number) {
+  if (Math.max(width, height) <= maxSidePixels) return undefined;
+  return width >= height ? { width: maxSidePixels } : { height: maxSidePixels };
+}
+
+/** Encodes `image` again, which drops its metadata. */
+async function saveJpeg(image: ImageRef, maxSidePixels: number): Promise<string> {
+  const resizedImage = await renderImage(image, getReducedSize(image, maxSidePixels));
+  try {
+    return (await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    resizedImage.release();
+  }
 }
 
 export const devicePhotoLibrary: PhotoLibrary = {
@@ -35,11 +54,15 @@ export const devicePhotoLibrary: PhotoLibrary = {
 
   async preparePhoto(uri) {
     // Rendering applies the EXIF orientation. The picker's own width and height can be 0.
-    const image = await ImageManipulator.manipulate(uri).renderAsync();
-    return {
-      aspectRatio: image.width / image.height,
-      uri: await saveJpeg(image, UPLOAD_IMAGE_SIDE_PIXELS),
-      thumbnailUri: await saveJpeg(image, THUMBNAIL_SIDE_PIXELS),
-    };
+    const image = await renderImage(uri);
+    try {
+      return {
+        aspectRatio: image.width / image.height,
+        uri: await saveJpeg(image, UPLOAD_IMAGE_SIDE_PIXELS),
+        thumbnailUri: await saveJpeg(image, THUMBNAIL_SIDE_PIXELS),
+      };
+    } finally {
+      image.release();
+    }
   },
 };

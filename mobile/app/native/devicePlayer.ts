@@ -40,10 +40,13 @@ export const devicePlayer: AudioPlayer = {
     startWhenLoaded(player.isLoaded);
 
     return () => {
+      if (phase === 'released') return;
       phase = 'released';
       subscription.remove();
       player.pause();
+      // `remove` only unregisters the player. Its decoder would stay allocated until garbage collection.
       player.remove();
+      player.release();
     };
   },
 };

@@ -37,6 +37,8 @@ export function RootNavigator() {
       <Portal.Host>
         <Stack.Navigator
           screenOptions={({ navigation }) => ({
+            // From iOS 26, a drag anywhere goes back by default, which competes with panning a map or a photo.
+            fullScreenGestureEnabled: false,
             headerTitleAlign: 'center',
             headerTitleStyle: { ...TEXT_STYLES.heading, fontFamily: 'System' },
             headerLeft: () => (

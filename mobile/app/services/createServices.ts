@@ -21,7 +21,7 @@ export type Services = ReturnType<typeof createServices>;
 
 /** Builds the services and connects them to each other and to the app's lifecycle. */
 export function createServices(dependencies: AppDependencies, defaultUnits: Units) {
-  const { connectivityMonitor, billingClient, crashReporter } = dependencies;
+  const { connectivityMonitor, billingClient, crashReporter, mediaStore, fileSharer } = dependencies;
   // Most queries read local storage, so none waits for a connection.
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -49,6 +49,11 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
     queue.resume();
   }
 
+  function clearTemporaryFiles(): void {
+    mediaStore.clearTemporaryFiles();
+    fileSharer.removeSharedFile();
+  }
+
   return {
     dependencies,
     queryClient,
@@ -74,6 +79,12 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
     /** Rejects when the finds cannot be read; the app then shows an error instead of an empty log. */
     async load(): Promise<void> {
       await Promise.all([settings.load(), entitlement.load(), storage.load()]);
+      // No screen is open yet, so every temporary file is left over from an earlier run.
+      try {
+        clearTemporaryFiles();
+      } catch (error) {
+        crashReporter.reportError(error, 'clearTemporaryFiles');
+      }
     },
 
     /** Starts the background work after `load`, and returns the function that stops it. */
@@ -111,6 +122,12 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
       if (playback.store.getState().findId === findId) playback.stop();
       queue.cancel(findId);
       await storage.deleteFind(findId);
+      fileSharer.removeSharedFile();
+    },
+
+    async deleteAllData(): Promise<void> {
+      await storage.deleteAllFinds();
+      clearTemporaryFiles();
     },
   };
 }

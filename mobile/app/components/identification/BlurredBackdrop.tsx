@@ -3,8 +3,15 @@ import { StyleSheet } from 'react-native';
 
 /** Fills the space around an uncropped photo with a blurred copy of it. The parent clips the overflow. */
 export function BlurredBackdrop({ uri }: { uri: string | null }) {
+  // The default policy would keep a copy of a deleted photo in the disk cache.
   return (
-    <Image aria-hidden source={uri} blurRadius={24} style={[StyleSheet.absoluteFill, styles.backdrop]} />
+    <Image
+      aria-hidden
+      source={uri}
+      blurRadius={24}
+      cachePolicy="memory"
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    />
   );
 }
 

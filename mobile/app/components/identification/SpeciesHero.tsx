@@ -27,6 +27,7 @@ export function SpeciesHero({ uri, commonName, credit }: SpeciesHeroProps) {
       <Image
         source={uri}
         contentFit="contain"
+        cachePolicy="memory"
         accessibilityLabel={commonName}
         onError={() => setFailedUri(uri)}
         style={StyleSheet.absoluteFill}

@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       choices: [{ value: 'delete', label: t('settings.deleteAllConfirm'), variant: 'danger' }],
     });
     if (choice === null) return;
-    await services.storage.deleteAllFinds();
+    await services.deleteAllData();
     showMessage(t('settings.deletedAll'));
   }
 
