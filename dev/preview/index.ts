@@ -13,12 +13,18 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
-import { browserConnectivity, browserFileSharer, disableVoiceProcessing } from './browserDevices';
+import {
+  browserConnectivity,
+  browserFileSharer,
+  disableVoiceProcessing,
+  suppressClickAfterDrag,
+} from './browserDevices';
 import { browserKeyValueStore, loadBrowserMediaStore } from './browserStorage';
 import { storeFindSeeds, type FindSeed } from './findSeeds';
 
 async function startPreview(): Promise<void> {
   disableVoiceProcessing();
+  suppressClickAfterDrag();
   const mediaStore = await loadBrowserMediaStore();
   // No `await` may precede `connectToEmulators` from here on: Auth would refresh a stored user at Google's host.
   const auth = initializeAuth(initializeApp(EMULATOR_FIREBASE_OPTIONS), {
