@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+/** Drives the browser preview against the emulators, which `npm run test:browser` starts. */
+export default defineConfig({
+  testDir: 'e2e',
+  tsconfig: './e2e/tsconfig.json',
+  globalSetup: './e2e/support/globalSetup.ts',
+  // The emulator answers a concurrent request with a new, cold process.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Upper bounds for a slow machine; no test relies on them.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: { actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'tests', testMatch: '*.test.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts', teardown: 'contactSheets', timeout: 600_000 },
+    { name: 'contactSheets', testMatch: 'contactSheets.ts' },
+  ],
+});
