@@ -50,10 +50,17 @@ function getImperialUnit(unit: MetricUnit, largestValue: number): DisplayUnit {
 }
 
 function formatValues(metricValues: number[], unit: MetricUnit, units: Units): string {
-  if (units === 'metric') return joinRange(metricValues.map((value) => exactFormat.format(value)), unit);
+  if (units === 'metric')
+    return joinRange(
+      metricValues.map((value) => exactFormat.format(value)),
+      unit,
+    );
   const { symbol, convert } = getImperialUnit(unit, Math.max(...metricValues));
   const format = unit === '°C' ? integerFormat : convertedFormat;
-  return joinRange(metricValues.map((value) => format.format(convert(value))), symbol);
+  return joinRange(
+    metricValues.map((value) => format.format(convert(value))),
+    symbol,
+  );
 }
 
 function joinRange(formattedValues: string[], symbol: string): string {
