@@ -1,4 +1,8 @@
-import { FeedbackContext, type ChoiceRequest, type Feedback } from '@fernlark/mobile/app/hooks/useFeedback';
+import {
+  FeedbackContext,
+  type ChoiceRequest,
+  type FeedbackHost,
+} from '@fernlark/mobile/app/hooks/useFeedback';
 import { useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { LAYOUT, RADIUS, SPACING } from '@fernlark/mobile/app/theme';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -49,17 +53,21 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
   const [message, setMessage] = useState<string | null>(null);
 
-  const feedback = useMemo<Feedback>(
+  const feedback = useMemo<FeedbackHost>(
     () => ({
-      askChoice: ({ choices, ...texts }) =>
+      askChoice: ({ choices, ...texts }, signal) =>
         new Promise((resolve) => {
+          if (signal?.aborted) return resolve(null);
+          const dismiss = () => close(null);
           const close: typeof resolve = (value) => {
+            signal?.removeEventListener('abort', dismiss);
             setQuestion(null);
             resolve(value);
           };
           const buttons = choices.map(({ value, ...button }) => ({ ...button, onPress: () => close(value) }));
+          signal?.addEventListener('abort', dismiss);
           Keyboard.dismiss();
-          setQuestion({ ...texts, buttons, dismiss: () => close(null) });
+          setQuestion({ ...texts, buttons, dismiss });
         }),
       showMessage: setMessage,
       runAction(action, failureText = t('common.saveFailed')) {
