@@ -1,8 +1,10 @@
+import { REQUEST_TIMEOUT_MS } from '@fernlark/contract';
 import { Button } from '@fernlark/mobile/app/components/Button';
 import { LoadingState } from '@fernlark/mobile/app/components/LoadingState';
 import { Notice } from '@fernlark/mobile/app/components/Notice';
 import { useEntitlement, useIsOnline, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { queryKeys } from '@fernlark/mobile/app/services/queryKeys';
+import { withTimeout } from '@fernlark/mobile/app/services/withTimeout';
 import { RADIUS, SPACING } from '@fernlark/mobile/app/theme';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +19,7 @@ export function PurchaseControls() {
   const isOnline = useIsOnline();
   const plan = useQuery({
     queryKey: queryKeys.plan(),
-    queryFn: dependencies.billingClient.getPlan,
+    queryFn: () => withTimeout(dependencies.billingClient.getPlan(), REQUEST_TIMEOUT_MS),
     enabled: isOnline,
   });
   const transaction = useMutation({
