@@ -39,12 +39,27 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
   }
 
   function getSavedMessage(): string {
-    if (!find.species) return t(find.status === 'pending' ? 'save.savedForLater' : 'save.saved');
+    // The queue can identify the find while a question is open.
+    const { species, status } = services.storage.getFind(find.id) ?? find;
+    if (!species) return t(status === 'pending' ? 'save.savedForLater' : 'save.saved');
     const finds = services.storage.getFinds();
-    const newNames = [find.species, ...extraCandidates]
+    const newNames = [species, ...extraCandidates]
       .filter(({ scientificName }) => getFindsOfSpecies(finds, scientificName).length === 1)
       .map(({ commonName }) => commonName);
     return newNames.length > 0 ? t('save.newSpecies', { names: newNames.join(', ') }) : t('save.saved');
+  }
+
+  /** Adds all or none, so that a Save after a failure makes no duplicate. */
+  async function addExtraFinds(): Promise<string[]> {
+    const findIds: string[] = [];
+    try {
+      for (const candidate of extraCandidates)
+        findIds.push(await services.repository.addFindForCandidate(candidate));
+      return findIds;
+    } catch (error) {
+      for (const findId of findIds) await services.deleteFind(findId);
+      throw error;
+    }
   }
 
   async function saveFind(): Promise<boolean> {
@@ -52,9 +67,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
     const decision = await chooseLocation(find);
     if (!decision) return false;
     await services.repository.updateFind(find.id, decision.changes);
-    const findIds = [find.id];
-    for (const candidate of extraCandidates)
-      findIds.push(await services.repository.addFindForCandidate(candidate));
+    const findIds = [find.id, ...(await addExtraFinds())];
     playLightHaptic();
     showMessage(getSavedMessage());
     leave(() => {
