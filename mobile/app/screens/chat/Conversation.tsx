@@ -3,10 +3,10 @@ import { SpotIllustration } from '@fernlark/mobile/app/components/artwork/SpotIl
 import { Notice } from '@fernlark/mobile/app/components/Notice';
 import { MAX_CHAT_MESSAGE_COUNT, type ChatMessage } from '@fernlark/mobile/app/datatypes/chatMessage';
 import type { IdentifiedFind } from '@fernlark/mobile/app/datatypes/find';
+import { useDiscardGuard } from '@fernlark/mobile/app/hooks/useDiscardGuard';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useIsOnline, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,26 +15,15 @@ import { MessageBubble } from './MessageBubble';
 
 export function Conversation({ find, messages }: { find: IdentifiedFind; messages: ChatMessage[] }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { chat } = useServices();
-  const { askChoice, runAction } = useFeedback();
+  const { runAction } = useFeedback();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState('');
   const isFull = messages.length >= MAX_CHAT_MESSAGE_COUNT;
   const canRetry = isOnline && !messages.some(({ state }) => state === 'sending');
 
-  usePreventRemove(draft.trim() !== '', ({ data }) =>
-    runAction(async () => {
-      const discard = { value: 'discard', label: t('common.discard'), variant: 'danger' } as const;
-      const choice = await askChoice({
-        title: t('chat.discardDraft'),
-        choices: [discard],
-        dismissLabel: t('save.stay'),
-      });
-      if (choice) navigation.dispatch(data.action);
-    }),
-  );
+  useDiscardGuard(draft.trim() !== '', t('chat.discardDraft'));
 
   function sendMessage(message: ChatMessage): void {
     runAction(() => chat.sendMessage(find, message));
@@ -44,7 +33,7 @@ export function Conversation({ find, messages }: { find: IdentifiedFind; message
     setDraft('');
     runAction(() =>
       chat.sendMessage(find, chat.createQuestion(find.id, draft)).catch((error: unknown) => {
-        setDraft(draft);
+        setDraft((newerDraft) => newerDraft || draft);
         throw error;
       }),
     );

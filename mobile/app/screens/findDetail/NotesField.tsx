@@ -1,6 +1,7 @@
 import { AppText } from '@fernlark/mobile/app/components/AppText';
 import { MAX_NOTES_LENGTH, type Find } from '@fernlark/mobile/app/datatypes/find';
 import { useAppStateListener } from '@fernlark/mobile/app/hooks/useAppStateListener';
+import { useDiscardGuard } from '@fernlark/mobile/app/hooks/useDiscardGuard';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { SPACING, TEXT_STYLES, useAppTheme } from '@fernlark/mobile/app/theme';
@@ -18,15 +19,23 @@ export function NotesField({ find }: { find: Find }) {
   const { repository } = useServices();
   const { runAction } = useFeedback();
   const [text, setText] = useState(find.notes);
-  const saveNotes = useDebouncedCallback(
-    (notes: string) => runAction(() => repository.updateFind(find.id, { notes })),
-    SAVE_DELAY_MS,
-    {
-      maxWait: 5 * SAVE_DELAY_MS,
-    },
-  );
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  /** Resolves to whether `notes` is stored. */
+  async function trySaveNotes(notes: string): Promise<boolean> {
+    const write = repository.updateFind(find.id, { notes });
+    runAction(() => write);
+    const [{ status }] = await Promise.allSettled([write]);
+    setHasSaveFailed(status === 'rejected');
+    return status === 'fulfilled';
+  }
+
+  const saveNotes = useDebouncedCallback((notes: string) => void trySaveNotes(notes), SAVE_DELAY_MS, {
+    maxWait: 5 * SAVE_DELAY_MS,
+  });
   useEffect(() => () => saveNotes.flush(), [saveNotes]);
-  useAppStateListener(() => saveNotes.flush());
+  useAppStateListener(() => (hasSaveFailed ? void trySaveNotes(text) : saveNotes.flush()));
+  useDiscardGuard(hasSaveFailed, t('detail.discardNotes'), () => trySaveNotes(text));
 
   function handleChange(typedText: string): void {
     const notes = typedText.slice(0, MAX_NOTES_LENGTH);
