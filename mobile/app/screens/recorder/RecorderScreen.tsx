@@ -5,7 +5,7 @@ import { OfflineBanner } from '@fernlark/mobile/app/components/OfflineBanner';
 import { PermissionRefused } from '@fernlark/mobile/app/components/PermissionRefused';
 import { Screen } from '@fernlark/mobile/app/components/Screen';
 import { formatClock } from '@fernlark/mobile/app/formatting';
-import { useCapturePosition } from '@fernlark/mobile/app/hooks/useCapturePosition';
+import { useDiscardGuard } from '@fernlark/mobile/app/hooks/useDiscardGuard';
 import { useLeaveGuard } from '@fernlark/mobile/app/hooks/useLeaveGuard';
 import { useServices } from '@fernlark/mobile/app/hooks/useServices';
 import type { ScreenProps } from '@fernlark/mobile/app/routes';
@@ -19,21 +19,26 @@ import { LevelMeter } from './LevelMeter';
 import { StopButton } from './StopButton';
 import { useRecording, type Clip } from './useRecording';
 
+/** Mounted only during a recording, so that the screen can lock on a failure state. */
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
   const { t } = useTranslation();
   const { api, capture, dependencies } = useServices();
   const { state, durationSec, levelsDb, stop, restart } = useRecording();
-  const position = useCapturePosition();
   const [isClosing, setIsClosing] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => api.warmUp('identifySound'), [api]);
 
   const storeClip = useMutation({
-    mutationFn: (clip: Clip) => capture.addRecording(clip.uri, clip.durationSec, position),
+    mutationFn: (clip: Clip) => capture.addRecording(clip.uri, clip.durationSec, clip.position),
     // A clip that the user was about to abandon is kept too; Analyzing then asks whether to save it.
     onSuccess: (findId) => leave(() => navigation.replace('Analyzing', { findId, isCancelled: isClosing })),
     onError: (error) => dependencies.crashReporter.reportError(error, 'storeRecording'),
   });
+  useDiscardGuard(storeClip.isError, t('recorder.discardClip'));
   const isCapturing =
     state.phase === 'recording' ||
     state.phase === 'stopping' ||
@@ -74,6 +79,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
     }
     return (
       <>
+        <KeepAwake />
         <OfflineBanner />
         <ScrollView contentContainerStyle={styles.content}>
           <LevelMeter levelsDb={levelsDb} />

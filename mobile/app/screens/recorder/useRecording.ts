@@ -2,6 +2,7 @@ import { MAX_RECORDING_SECONDS, MIN_RECORDING_SECONDS } from '@fernlark/contract
 import { useAppStateListener } from '@fernlark/mobile/app/hooks/useAppStateListener';
 import { useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { playLightHaptic } from '@fernlark/mobile/app/native/haptics';
+import type { PendingPosition } from '@fernlark/mobile/app/services/captureService';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 export const POLL_INTERVAL_MS = 100;
@@ -11,6 +12,7 @@ const START_GRACE_POLL_COUNT = 10;
 export interface Clip {
   uri: string;
   durationSec: number;
+  position: PendingPosition;
 }
 
 export type RecordingState =
@@ -19,13 +21,14 @@ export type RecordingState =
 
 /** Records from the moment of mounting. The time limit, a call and the background all end it like Stop. */
 export function useRecording() {
-  const { dependencies } = useServices();
-  const { useAudioRecorder, crashReporter } = dependencies;
+  const { location, dependencies } = useServices();
+  const { useAudioRecorder, mediaStore, crashReporter } = dependencies;
   const recorder = useAudioRecorder();
   const [state, setState] = useState<RecordingState>({ phase: 'starting' });
   const [meter, setMeter] = useState({ durationSec: 0, levelsDb: [] as number[] });
   const isRunning = useRef(false);
   const isMounted = useRef(true);
+  const position = useRef<PendingPosition>(Promise.resolve(null));
 
   function handleFailure(error: unknown): void {
     crashReporter.reportError(error, 'recorder');
@@ -36,6 +39,7 @@ export function useRecording() {
   async function startRecording(): Promise<RecordingState> {
     if (!(await recorder.requestPermission())) return { phase: 'refused' };
     if (!isMounted.current) return { phase: 'stopping' };
+    position.current = location.getPositionIfPermitted();
     await recorder.start();
     if (!isMounted.current) return recorder.stop().then(() => ({ phase: 'stopping' }));
     isRunning.current = true;
@@ -51,11 +55,16 @@ export function useRecording() {
     setState({ phase: 'stopping' });
     const uri = await recorder.stop();
     playLightHaptic();
-    setState(
-      durationSec < MIN_RECORDING_SECONDS
-        ? { phase: 'tooShort' }
-        : { phase: 'finished', clip: { uri, durationSec } },
-    );
+    if (durationSec < MIN_RECORDING_SECONDS) {
+      if (uri) mediaStore.removeTemporaryFile(uri);
+      setState({ phase: 'tooShort' });
+    } else {
+      setState(
+        uri
+          ? { phase: 'finished', clip: { uri, durationSec, position: position.current } }
+          : { phase: 'failed' },
+      );
+    }
   }
 
   function restart(): void {
