@@ -1,10 +1,12 @@
 import type { PendingPosition } from '@fernlark/mobile/app/services/captureService';
 import { useState } from 'react';
+import { useAppStateListener } from './useAppStateListener';
 import { useServices } from './useServices';
 
-/** Starts a position request when the screen opens, so that the fix is usually ready at the capture. */
+/** Requests a position on mounting and on each resume, so that a recent fix is usually ready at the capture. */
 export function useCapturePosition(): PendingPosition {
   const { location } = useServices();
-  const [position] = useState(location.getPositionIfPermitted);
+  const [position, setPosition] = useState(location.getPositionIfPermitted);
+  useAppStateListener((state) => state === 'active' && setPosition(location.getPositionIfPermitted()));
   return position;
 }
