@@ -14,13 +14,15 @@ interface ChatOptions extends Pick<AppDependencies, 'createId'> {
 }
 
 export function createChatService({ api, storage, settings, createId, onMessagesChange }: ChatOptions) {
-  const inFlightIds = new Set<string>();
+  const inFlightQuestions = new Map<string, ChatMessage>();
 
   /** A message that is stored as `sending` without a request in flight was interrupted by a kill. */
   async function readMessages(findId: string): Promise<ChatMessage[]> {
     const messages = (await storage.chatRecords.read(findId)) ?? [];
     return messages.map((message) =>
-      message.state === 'sending' && !inFlightIds.has(message.id) ? { ...message, state: 'error' } : message,
+      message.state === 'sending' && !inFlightQuestions.has(message.id)
+        ? { ...message, state: 'error' }
+        : message,
     );
   }
 
@@ -43,7 +45,11 @@ export function createChatService({ api, storage, settings, createId, onMessages
   }
 
   async function sendMessage(find: IdentifiedFind, question: ChatMessage): Promise<void> {
-    inFlightIds.add(question.id);
+    const isDoubleTap = [...inFlightQuestions.values()].some(
+      ({ findId, text }) => findId === find.id && text === question.text,
+    );
+    if (isDoubleTap) return;
+    inFlightQuestions.set(question.id, question);
     try {
       const history = await appendMessages(find.id, [{ ...question, state: 'sending' }]);
       const result = await api.askQuestion({
@@ -62,7 +68,9 @@ export function createChatService({ api, storage, settings, createId, onMessages
           : [{ ...question, state: 'error' }],
       );
     } finally {
-      inFlightIds.delete(question.id);
+      inFlightQuestions.delete(question.id);
+      // After a failed write the question is still stored as `sending`, which now reads as `error`.
+      await storage.runExclusive(async () => onMessagesChange(find.id, await readMessages(find.id)));
     }
   }
 
