@@ -28,6 +28,14 @@ function fitFinds(finds: readonly Find[], size: Size): MapRegion {
   );
 }
 
+function getMovedFinds(finds: Find[], previousFinds: Find[]): Find[] {
+  const previousFindsById = new Map(previousFinds.map((find) => [find.id, find]));
+  return finds.filter(({ id, lat, lng }) => {
+    const previous = previousFindsById.get(id);
+    return previous && (previous.lat !== lat || previous.lng !== lng);
+  });
+}
+
 export function FindsMap({ locatedFinds, size }: { locatedFinds: Find[]; size: Size }) {
   const { t } = useTranslation();
   const { MapSurface } = useServices().dependencies;
@@ -41,11 +49,13 @@ export function FindsMap({ locatedFinds, size }: { locatedFinds: Find[]; size: S
   );
   const clearSelection = () => setSelectedIds(new Set());
 
-  // A new pin fits the map again, so that it is never out of view.
-  const [knownCount, setKnownCount] = useState(locatedFinds.length);
-  if (knownCount !== locatedFinds.length) {
-    setKnownCount(locatedFinds.length);
-    if (locatedFinds.length > knownCount) setTargetRegion(fitFinds(locatedFinds, size));
+  // A new pin, or one that has moved out of view, fits the map again.
+  const [knownFinds, setKnownFinds] = useState(locatedFinds);
+  if (knownFinds !== locatedFinds) {
+    setKnownFinds(locatedFinds);
+    const movedFinds = getMovedFinds(locatedFinds, knownFinds);
+    const hasLeftView = movedFinds.length > 0 && clusterFinds(movedFinds, region, size).length === 0;
+    if (locatedFinds.length > knownFinds.length || hasLeftView) setTargetRegion(fitFinds(locatedFinds, size));
   }
 
   function createMarker({ position, finds }: Cluster): MapMarker {
