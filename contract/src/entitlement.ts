@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 /** The subscription's product id in both stores. */
 export const SUBSCRIPTION_PRODUCT_ID = 'fernlark_yearly';
+/** How long a successful check holds while the store or the server cannot be asked again. */
+export const ENTITLEMENT_TRUST_MS = 72 * 60 * 60 * 1000;
 /** The iOS bundle identifier and the Android package name. */
 export const APPLICATION_ID = 'app.fernlark';
 

@@ -1,7 +1,6 @@
 import { ApiError } from '@fernlark/functions/src/apiError';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { checkEntitlement } from './checkEntitlement';
-import { MAX_CLAIM_LIFETIME_MS } from './entitlementClaims';
 import type { VerifiedPurchase } from './purchaseVerifier';
 
 const NOW = Date.parse('2027-01-01T00:00:00Z');
@@ -42,7 +41,7 @@ test("returns the store's expiry and the server's time", async () => {
 
 test.each([
   ['the purchase', 1, NOW + HOUR_MS],
-  ['the maximum claim lifetime', 1000, NOW + MAX_CLAIM_LIFETIME_MS],
+  ['the maximum claim lifetime', 1000, NOW + 72 * HOUR_MS],
 ])(
   'ends the claim with %s when that is earlier',
   async (_limitName, remainingHours, entitlementExpiresAt) => {

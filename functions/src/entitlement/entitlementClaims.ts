@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
+import { ENTITLEMENT_TRUST_MS } from '@fernlark/contract';
 import { z } from 'zod';
 import type { VerifiedPurchase } from './purchaseVerifier';
-
-/** Bounds access after a refund, because the server receives no store notifications. */
-export const MAX_CLAIM_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 const entitlementClaimsSchema = z.object({
   /** Milliseconds since the Unix epoch. */
@@ -13,9 +11,10 @@ const entitlementClaimsSchema = z.object({
 });
 export type EntitlementClaims = z.infer<typeof entitlementClaimsSchema>;
 
+/** The lifetime carries a subscriber through a store outage, and bounds access after a refund. */
 export function createEntitlementClaims({ purchaseId, expiresAt }: VerifiedPurchase): EntitlementClaims {
   return {
-    entitlementExpiresAt: Math.min(expiresAt.getTime(), Date.now() + MAX_CLAIM_LIFETIME_MS),
+    entitlementExpiresAt: Math.min(expiresAt.getTime(), Date.now() + ENTITLEMENT_TRUST_MS),
     purchaseHash: createHash('sha256').update(purchaseId).digest('base64url'),
   };
 }

@@ -1,8 +1,7 @@
-import { entitlementSchema } from '@fernlark/contract';
-import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import { ENTITLEMENT_TRUST_MS, entitlementSchema } from '@fernlark/contract';
+import { minutesToMilliseconds } from 'date-fns';
 import { z } from 'zod';
 
-const OFFLINE_TRUST_MS = hoursToMilliseconds(72);
 /** Automatic time corrections move the clock back by less than this. */
 const CLOCK_CORRECTION_TOLERANCE_MS = minutesToMilliseconds(5);
 
@@ -18,7 +17,7 @@ export function isEntitlementTrusted(cached: CachedEntitlement, nowMs: number): 
   const latestSeenMs = Date.parse(cached.latestSeenAt);
   const wasClockSetBack = nowMs < latestSeenMs - CLOCK_CORRECTION_TOLERANCE_MS;
   const ageMs = Math.max(nowMs, latestSeenMs) - Date.parse(cached.lastCheckedAt);
-  return cached.active && !wasClockSetBack && ageMs <= OFFLINE_TRUST_MS;
+  return cached.active && !wasClockSetBack && ageMs <= ENTITLEMENT_TRUST_MS;
 }
 
 export function recordObservedTime(cached: CachedEntitlement, nowMs: number): CachedEntitlement {

@@ -22,7 +22,7 @@ const IDENTIFY_ENDPOINTS = {
 
 /** The functions that need a subscription. */
 export function createApiClient(httpClient: HttpClient, entitlement: Pick<EntitlementService, 'refresh'>) {
-  /** The server's claim expires daily, so a refusal is followed by one recheck and one more attempt. */
+  /** The server's claim expires, so a refusal is followed by one recheck and one more attempt. */
   async function sendPaidRequest<Value>(request: ApiRequest<Value>): Promise<ApiResult<Value>> {
     const result = await httpClient.sendRequest(request);
     if (result.ok || result.reason !== 'notEntitled') return result;
