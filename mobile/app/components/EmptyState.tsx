@@ -1,8 +1,11 @@
 import { LAYOUT, SPACING } from '@fernlark/mobile/app/theme';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { SpotIllustration, type IllustrationName } from './artwork/SpotIllustration';
 import { Button, type ButtonProps } from './Button';
+
+/** In points at the normal text size. Below it, the illustration would push the actions out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 480;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -13,9 +16,10 @@ interface EmptyStateProps {
 
 /** Every empty, refused and failed state: what happened, and what to do next. */
 export function EmptyState({ illustration, title, message, actions = [] }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[LAYOUT.centred, styles.content]}>
-      <SpotIllustration name={illustration} size={148} />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <SpotIllustration name={illustration} size={148} />}
       <AppText role="heading" variant="large" isCentred style={styles.block}>
         {title}
       </AppText>

@@ -96,7 +96,9 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
           wrapperStyle={styles.messageAnchor}
           style={styles.message}
         >
-          <AppText color="surface">{message}</AppText>
+          <AppText color="surface" maxFontSizeMultiplier={1.5}>
+            {message}
+          </AppText>
         </Snackbar>
       )}
     </FeedbackContext>

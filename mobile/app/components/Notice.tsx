@@ -14,7 +14,7 @@ export function Notice({ icon, text, style }: NoticeProps) {
   return (
     <View role="alert" style={[LAYOUT.row, styles.notice, { backgroundColor: colors.notice }, style]}>
       <Icon name={icon} size={20} color="noticeText" />
-      <AppText color="noticeText" style={styles.text}>
+      <AppText color="noticeText" maxFontSizeMultiplier={1.6} style={styles.text}>
         {text}
       </AppText>
     </View>

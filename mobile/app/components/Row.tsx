@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 52, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderBottomWidth: 1 },
   // With large text, `trailing` wraps below the main column instead of squeezing it.
   columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 132, gap: 2 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 142, gap: 2 },
 });

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     fontSize: TEXT_STYLES.body.fontSize,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

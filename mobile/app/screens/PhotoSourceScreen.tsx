@@ -10,10 +10,11 @@ import type { ScreenProps } from '@fernlark/mobile/app/routes';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const { api, dependencies } = useServices();
   const { importPhoto, isImporting } = usePhotoImport();
   useEffect(() => api.warmUp('identifyPhoto'), [api]);
@@ -24,7 +25,7 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
       <OfflineBanner />
       <ScrollView contentContainerStyle={[LAYOUT.padded, styles.growing]}>
         <View style={[LAYOUT.centred, LAYOUT.padded, styles.growing]}>
-          <SpotIllustration name="camera" size={180} />
+          <SpotIllustration name="camera" size={Math.min(180, height / 6)} />
           <AppText role="heading" variant="large" isCentred>
             {t('photoSource.heading')}
           </AppText>

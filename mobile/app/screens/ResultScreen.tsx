@@ -57,7 +57,9 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
             </View>
           </Row>
         )}
-        {identification.chosenCandidate && <SpeciesSections candidate={identification.chosenCandidate} />}
+        {identification.chosenCandidate && (
+          <SpeciesSections find={find} candidate={identification.chosenCandidate} />
+        )}
       </ScrollView>
       <ActionBar>
         <Button

@@ -1,6 +1,12 @@
-import type { ImageCredit } from '@fernlark/contract';
+import { AppText } from '@fernlark/mobile/app/components/AppText';
+import { Row } from '@fernlark/mobile/app/components/Row';
+import { SpeciesNames } from '@fernlark/mobile/app/components/SpeciesNames';
+import { FindThumbnail } from '@fernlark/mobile/app/components/Thumbnail';
 import { Touchable } from '@fernlark/mobile/app/components/Touchable';
+import type { Candidate } from '@fernlark/mobile/app/datatypes/candidate';
+import type { Find } from '@fernlark/mobile/app/datatypes/find';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
+import { useMediaUri } from '@fernlark/mobile/app/hooks/useServices';
 import { MEDIA_COLORS, SPACING } from '@fernlark/mobile/app/theme';
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -8,18 +14,23 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, Text, View } from 'react-native';
 import { BlurredBackdrop } from './BlurredBackdrop';
 
-interface SpeciesHeroProps {
-  uri: string;
-  commonName: string;
-  credit: ImageCredit | null;
-}
-
-/** The species photo, uncropped on a blurred copy of itself, with its credit. */
-export function SpeciesHero({ uri, commonName, credit }: SpeciesHeroProps) {
+/** The species photo, uncropped on a blurred copy of itself, with its credit. Without one, a row stands in. */
+export function SpeciesHero({ find, candidate }: { find: Find; candidate: Candidate }) {
+  const { imageUrl, imageCredit: credit } = candidate.speciesInfo;
+  const uri = useMediaUri(imageUrl);
   const { t } = useTranslation();
   const { runAction } = useFeedback();
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  if (failedUri === uri) return null;
+  if (uri === null || uri === failedUri) {
+    return (
+      <Row leading={<FindThumbnail find={find} size={88} />}>
+        <SpeciesNames species={candidate} />
+        <AppText variant="caption" color="secondaryText">
+          {t('species.noPhoto')}
+        </AppText>
+      </Row>
+    );
+  }
   const creditText = [credit?.author ?? t('photo.commons'), credit?.licence].filter(Boolean).join(' · ');
   return (
     <View style={styles.hero}>
@@ -28,7 +39,7 @@ export function SpeciesHero({ uri, commonName, credit }: SpeciesHeroProps) {
         source={uri}
         contentFit="contain"
         cachePolicy="memory"
-        accessibilityLabel={commonName}
+        accessibilityLabel={candidate.commonName}
         onError={() => setFailedUri(uri)}
         style={StyleSheet.absoluteFill}
       />

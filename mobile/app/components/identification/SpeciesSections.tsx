@@ -3,7 +3,8 @@ import { AppText } from '@fernlark/mobile/app/components/AppText';
 import { Icon, type IconName } from '@fernlark/mobile/app/components/Icon';
 import { SectionHeader } from '@fernlark/mobile/app/components/SectionHeader';
 import type { Candidate } from '@fernlark/mobile/app/datatypes/candidate';
-import { useMediaUri, useSettings } from '@fernlark/mobile/app/hooks/useServices';
+import type { Find } from '@fernlark/mobile/app/datatypes/find';
+import { useSettings } from '@fernlark/mobile/app/hooks/useServices';
 import { LAYOUT, SPACING, useAppTheme } from '@fernlark/mobile/app/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,17 +49,16 @@ function Section({ title, lines }: { title: string; lines: Line[] }) {
 }
 
 /** The photo, facts, habitat and tips of a candidate. */
-export function SpeciesSections({ candidate }: { candidate: Candidate }) {
+export function SpeciesSections({ find, candidate }: { find: Find; candidate: Candidate }) {
   const { t } = useTranslation();
   const info = candidate.speciesInfo;
-  const photoUri = useMediaUri(info.imageUrl);
   const facts = info.keyFacts.map((text, index) => ({
     text,
     icon: FACT_ICONS[info.keyFactTopics[index] ?? 'highlight'],
   }));
   return (
     <View>
-      {photoUri && <SpeciesHero uri={photoUri} commonName={candidate.commonName} credit={info.imageCredit} />}
+      <SpeciesHero find={find} candidate={candidate} />
       <Section title={t('species.keyFacts')} lines={facts} />
       <Section title={t('species.habitat')} lines={[{ icon: 'forest-outline', text: info.habitat }]} />
       <Section title={t('species.voice')} lines={[{ icon: 'music-note', text: info.voice }]} />

@@ -12,9 +12,10 @@ import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useIdentification } from '@fernlark/mobile/app/hooks/useIdentification';
 import { useFind, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import type { ScreenProps } from '@fernlark/mobile/app/routes';
+import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { LocationSection } from './LocationSection';
 import { NotesField } from './NotesField';
@@ -23,17 +24,27 @@ import { UnidentifiedStatus } from './UnidentifiedStatus';
 /** Keeps the character counter visible above the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
 
-function ShareButton({ find }: { find: Find }) {
+function HeaderButtons({ find }: { find: Find }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDelete = useConfirmedDelete();
   const { share } = useServices();
   const { runAction } = useFeedback();
   const name = find.species?.commonName ?? t('export.unidentified');
   return (
-    <IconButton
-      icon="export-variant"
-      label={t(`detail.share.${find.method}`)}
-      onPress={() => runAction(() => share.shareMedia(find, name), t('export.failed'))}
-    />
+    <View style={styles.headerButtons}>
+      <IconButton
+        icon="export-variant"
+        label={t(`detail.share.${find.method}`)}
+        onPress={() => runAction(() => share.shareMedia(find, name), t('export.failed'))}
+      />
+      <IconButton
+        icon="trash-can-outline"
+        color="dangerText"
+        label={t('delete.confirm')}
+        onPress={() => confirmDelete(find, () => navigation.goBack())}
+      />
+    </View>
   );
 }
 
@@ -42,10 +53,9 @@ export function FindDetailScreen({ navigation, route }: ScreenProps<'FindDetail'
   const { findId } = route.params;
   const find = useFind(findId);
   const identification = useIdentification(find);
-  const confirmDelete = useConfirmedDelete();
 
   useLayoutEffect(
-    () => navigation.setOptions({ headerRight: () => <ShareButton find={find} /> }),
+    () => navigation.setOptions({ headerRight: () => <HeaderButtons find={find} /> }),
     [navigation, find],
   );
 
@@ -62,14 +72,11 @@ export function FindDetailScreen({ navigation, route }: ScreenProps<'FindDetail'
         <LocationSection find={find} />
         <SectionHeader title={t('detail.notes')} />
         <NotesField find={find} />
-        {identification.chosenCandidate && <SpeciesSections candidate={identification.chosenCandidate} />}
+        {identification.chosenCandidate && (
+          <SpeciesSections find={find} candidate={identification.chosenCandidate} />
+        )}
       </KeyboardAwareScrollView>
       <ActionBar>
-        <Button
-          variant="dangerText"
-          label={t('delete.confirm')}
-          onPress={() => confirmDelete(find, () => navigation.goBack())}
-        />
         <Button
           variant="outlined"
           label={t('editSpecies.title')}
@@ -89,4 +96,4 @@ export function FindDetailScreen({ navigation, route }: ScreenProps<'FindDetail'
   );
 }
 
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' }, growing: { flexGrow: 1 } });

@@ -1,4 +1,5 @@
 import { AppText } from '@fernlark/mobile/app/components/AppText';
+import { Icon, METHOD_ICONS } from '@fernlark/mobile/app/components/Icon';
 import { PlayButton } from '@fernlark/mobile/app/components/PlayButton';
 import { FindThumbnail } from '@fernlark/mobile/app/components/Thumbnail';
 import { Touchable } from '@fernlark/mobile/app/components/Touchable';
@@ -14,11 +15,7 @@ export function FindCard({ find }: { find: Find }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = getFindTitle(find);
-  const details = [
-    t(`method.${find.method}`),
-    formatDay(find.createdAt),
-    find.species && formatConfidence(find.species.confidence),
-  ];
+  const details = [formatDay(find.createdAt), find.species && formatConfidence(find.species.confidence)];
   return (
     <MapCard>
       <Touchable
@@ -37,7 +34,7 @@ export function FindCard({ find }: { find: Find }) {
             </AppText>
           )}
           <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
-            {details.filter(Boolean).join(' · ')}
+            <Icon name={METHOD_ICONS[find.method]} size={14} /> {details.filter(Boolean).join(' · ')}
           </AppText>
         </View>
       </Touchable>
