@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-/** Drives the browser preview against the emulators, which `npm run test:browser` starts. */
+/** Drives the browser preview against the emulators, which `npm run test:browser` and `npm run screenshots:capture` start. */
 export default defineConfig({
   testDir: 'e2e',
   tsconfig: './e2e/tsconfig.json',

@@ -37,6 +37,12 @@ async function openHomeWithHeron(page: Page): Promise<void> {
 }
 
 test.describe('at 320 pt with 200 % text', () => {
+  test('the layout check reports a small target and an overflow', async ({ page }) => {
+    await page.setContent('<div role="button" style="width: 400px; height: 20px">Wide</div>');
+
+    expect(await listLayoutFaults(page)).toEqual(['"Wide" measures 400 × 20 pt', '"Wide" leaves the screen']);
+  });
+
   test('Subscribe is reachable', async ({ page }) => {
     await openPaywall(page);
     await setTextScale(page, 2);

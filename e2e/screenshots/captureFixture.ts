@@ -24,8 +24,11 @@ async function applyVariant(page: Page, { colorScheme, viewport, textScale }: Va
 
 export const test = baseTest.extend<{ capture: Capture }>({
   deviceScaleFactor: PIXEL_RATIO,
-  capture: async ({ page }, runTest) => {
+  page: async ({ page }, runTest) => {
     await installSlowTimerPause(page);
+    await runTest(page);
+  },
+  capture: async ({ page }, runTest) => {
     await runTest(async (stateName, landmark, options) => {
       const locator = (
         typeof landmark === 'string' || landmark instanceof RegExp ? getText(page, landmark) : landmark

@@ -2,7 +2,7 @@ import { chooseFromSheet, openSpeciesList, openTab, pressButton, swipeLeft } fro
 import { getButton, getFindRows, getHeading, getPins } from '../support/locators';
 import { openHome, restartApp } from '../support/previewState';
 import { holdRequests, refuseRequests } from '../support/routes';
-import { createCatalogSeed, HERON, ROBIN } from '../support/seeds';
+import { createCatalogSeed, createSoundSeed, HERON, ROBIN } from '../support/seeds';
 import { test } from './captureFixture';
 import { createSampleLog, createUnidentifiedSeeds } from '../support/sampleLog';
 
@@ -133,7 +133,7 @@ test('chat', async ({ page, context, capture }) => {
 });
 
 test('unreadable records and crash', async ({ page, capture }) => {
-  await openHome(page, [await createCatalogSeed({ [HERON]: 0.82 })]);
+  await openHome(page, [await createSoundSeed('robin')]);
   await page.evaluate(async () => {
     const { keyValueStore } = window.fernlark;
     const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith('identification:'));
