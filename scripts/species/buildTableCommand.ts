@@ -12,7 +12,7 @@ const { dataDirectory } = ASSET_DIRECTORIES;
 const groupedRows = compileTable({
   soundLabels: await listSoundLabels(ASSET_DIRECTORIES),
   photoLabels: await readPhotoLabels(dataDirectory),
-  profileFiles: await loadProfileFiles(dataDirectory),
+  profileFiles: loadProfileFiles(dataDirectory),
 });
 
 for (const taxonGroup of taxonGroupSchema.options) {

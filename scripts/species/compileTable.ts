@@ -1,6 +1,6 @@
 import type { PhotoLabels, PhotoTaxon } from '@fernlark/functions/src/photo/photoLabels';
 import type { ProfileFile } from '@fernlark/functions/src/species/profiles';
-import { GROUP_ROOT_NAMES, type TaxonLabel } from '@fernlark/functions/src/species/taxon';
+import { getGenus, GROUP_ROOT_NAMES, type TaxonLabel } from '@fernlark/functions/src/species/taxon';
 import { CORRECTIONS } from './corrections';
 import { createGroupRows, getPhotoParent, type FamilyRecord, type GroupedRow } from './groupRows';
 import { loadAmphibians } from './sources/amphibians';
@@ -20,10 +20,6 @@ export interface TableInputs {
   soundLabels: TaxonLabel[];
   photoLabels: PhotoLabels;
   profileFiles: ProfileFile[];
-}
-
-function getGenus(scientificName: string): string {
-  return scientificName.replace(/ .*/, '');
 }
 
 function listRequests(

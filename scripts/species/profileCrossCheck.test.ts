@@ -8,7 +8,7 @@ import { ASSET_DIRECTORIES } from './directories';
 const SIZE_TOLERANCE = 1.3;
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
-const profileFiles = await loadProfileFiles(ASSET_DIRECTORIES.dataDirectory);
+const profileFiles = loadProfileFiles(ASSET_DIRECTORIES.dataDirectory);
 const speciesProfiles = profileFiles.flatMap(({ profile }) => profile.species);
 
 function findConflicts(

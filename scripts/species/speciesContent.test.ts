@@ -1,14 +1,15 @@
 import { speciesSchema } from '@fernlark/contract';
 import { listPhotoAnswerTaxa } from '@fernlark/functions/src/photo/photoLabels';
-import { listProfiles, loadProfileFiles } from '@fernlark/functions/src/species/profiles';
+import { listProfiles, loadPopularGroups, loadProfileFiles } from '@fernlark/functions/src/species/profiles';
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
-import type { TaxonLabel } from '@fernlark/functions/src/species/taxon';
+import { getGenus, type TaxonLabel } from '@fernlark/functions/src/species/taxon';
 import { describe, expect, it } from 'vitest';
 import { ASSET_DIRECTORIES } from './directories';
 import { findResultProblems, findTextProblems } from './shownText';
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
 const photoLabels = await listPhotoAnswerTaxa(ASSET_DIRECTORIES.dataDirectory);
+const popularGroups = loadPopularGroups(ASSET_DIRECTORIES.dataDirectory);
 
 async function findProblems(labels: TaxonLabel[]): Promise<string[]> {
   const problems: string[] = [];
@@ -35,7 +36,7 @@ describe('the committed species content', () => {
   });
 
   it('has no forbidden wording in any profile text', async () => {
-    const profiles = listProfiles(await loadProfileFiles(ASSET_DIRECTORIES.dataDirectory));
+    const profiles = [...listProfiles(loadProfileFiles(ASSET_DIRECTORIES.dataDirectory)), ...popularGroups];
     const texts = profiles.flatMap(({ highlight, topics, tips, caution = '' }) => [
       highlight,
       ...Object.values(topics),
@@ -43,6 +44,29 @@ describe('the committed species content', () => {
       caution,
     ]);
     expect(texts.flatMap(findTextProblems)).toEqual([]);
+  });
+
+  it('has a profile for every named clade of the photo labels', () => {
+    const clades = photoLabels.filter(({ rank }) => rank === 'clade').map(catalog.resolveLabel);
+    expect(clades.filter((clade) => !catalog.hasProfile(clade)).map(({ commonName }) => commonName)).toEqual(
+      [],
+    );
+  });
+
+  it("lists only members of a popular group's own taxon", () => {
+    const misplacedMembers = popularGroups.flatMap(({ scientificName, members }) => {
+      const names = catalog.taxa
+        .filter(({ lineage }) => lineage.some((group) => group.scientificName === scientificName))
+        .flatMap((taxon) => [taxon.scientificName, getGenus(taxon.scientificName)]);
+      return members.filter((member) => !names.includes(member));
+    });
+    expect(misplacedMembers).toEqual([]);
+  });
+
+  it('names the subject once in the habitat of a wider answer', async () => {
+    expect((await getSpecies('Laridae', 'Gull')).speciesInfo.habitat).toMatch(
+      /^Gulls live .+\. They are found /,
+    );
   });
 
   it('has a profile for every bird family', () => {

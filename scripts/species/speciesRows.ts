@@ -1,9 +1,9 @@
 import { getNameKey } from '@fernlark/functions/src/species/nameIndex';
-import type { CommonsPhoto } from '@fernlark/functions/src/species/speciesPhotos';
 import type { TaxonRow } from '@fernlark/functions/src/species/speciesTable';
 import type { Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { CORRECTIONS } from './corrections';
 import type { BirdNetTaxonomy } from './sources/birdNetTaxonomy';
+import type { PhotoFinder } from './sources/photos';
 import { toOptionalList } from './sources/sourceFiles';
 import type { SelectedSpecies, SpeciesRequest } from './speciesSelection';
 
@@ -11,7 +11,7 @@ export interface SpeciesLookups {
   birdNet: BirdNetTaxonomy;
   /** The accepted names of all checklists. */
   checklistNames: Set<string>;
-  findPhoto: (names: string[]) => CommonsPhoto | undefined;
+  findPhoto: PhotoFinder;
   findLongevityRecord: (names: string[]) => number | undefined;
   /** The breeds of the photo labels, such as "Border Collie". */
   getVarieties: (names: string[]) => string[];
@@ -79,7 +79,7 @@ export function createSpeciesRow(species: SelectedSpecies, lookups: SpeciesLooku
     ),
     code: source.taxonGroup === 'bird' ? (source.code ?? lookups.birdNet.findBirdCode(ownNames)) : undefined,
     commonness: lookups.birdNet.findCommonness(ownNames),
-    photo: lookups.findPhoto(names),
+    photo: lookups.findPhoto(names, source.taxonGroup),
     traits: Object.values(traits).some(Boolean) ? traits : undefined,
   };
 }

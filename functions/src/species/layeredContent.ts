@@ -1,3 +1,4 @@
+import type { ProfileIndex } from './profileIndex';
 import type { Profile } from './profiles';
 import { describeTraits } from './sentences/traitSentences';
 import type { ContentTopic, Taxon, TopicText } from './taxon';
@@ -27,14 +28,16 @@ function isMemberOf(species: Taxon, group: Taxon): boolean {
 }
 
 /** Returns the reader of the three content layers: own profile, traits, and the wider groups' profiles. */
-export function createTopicTextReader(taxa: Taxon[], profiles: Map<Taxon, Profile>): TopicTextReader {
+export function createTopicTextReader(
+  taxa: Taxon[],
+  { findProfile, listProfiledGroups }: ProfileIndex,
+): TopicTextReader {
   function getGroupTexts(taxon: Taxon, topic: ContentTopic): TopicText[] {
-    const profiledGroups = taxon.lineage.filter((group) => profiles.has(group));
+    const profiledGroups = listProfiledGroups(taxon);
     // The nearest profile decides on a caution: an order's warning about its vipers is false of its geckos.
-    const groups =
-      topic === 'caution' ? profiledGroups.slice(0, profiles.has(taxon) ? 0 : 1) : profiledGroups;
-    return groups.flatMap((group) => {
-      const profile = profiles.get(group);
+    const groups = topic === 'caution' ? profiledGroups.slice(0, findProfile(taxon) ? 0 : 1) : profiledGroups;
+    const texts = groups.flatMap((group) => {
+      const profile = findProfile(group);
       const pluralName = profile && 'pluralName' in profile ? profile.pluralName : group.scientificName;
       return readProfileTexts(profile, topic).map((text) => ({
         text,
@@ -42,6 +45,11 @@ export function createTopicTextReader(taxa: Taxon[], profiles: Map<Taxon, Profil
         group: { rank: group.rank, pluralName },
       }));
     });
+    // Readers tell groups apart by `pluralName`, so of a family and a clade both named "anteaters" the nearer wins.
+    return texts.filter(
+      ({ group }) =>
+        texts.find((text) => text.group.pluralName === group.pluralName)?.group.rank === group.rank,
+    );
   }
 
   function hasDangerousMembers(group: Taxon): boolean {
@@ -51,7 +59,7 @@ export function createTopicTextReader(taxa: Taxon[], profiles: Map<Taxon, Profil
   }
 
   function getTopicTexts(taxon: Taxon, topic: ContentTopic): TopicText[] {
-    const profile = profiles.get(taxon);
+    const profile = findProfile(taxon);
     const profileTraits = profile && 'traits' in profile ? profile.traits : undefined;
     const texts: TopicText[] = [
       ...readProfileTexts(profile, topic).map((text) => ({ text, layer: 'profile' as const, group: null })),

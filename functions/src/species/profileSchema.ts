@@ -50,15 +50,33 @@ export const speciesProfileSchema = z.strictObject({
   }),
 });
 
-/** One file under data/profiles: a family or a wider taxon, and its profiled species. */
-export const taxonProfileSchema = z.strictObject({
+const groupProfileFields = {
   ...profileFields,
-  rank: z.enum(['family', 'order', 'class', 'phylum']),
   /** The members as they are called in mid-sentence, such as "true owls". `commonName` names one member. */
   pluralName: z.string().min(1),
+};
+
+/**
+ * One file under data/profiles: a family or a wider taxon, and its profiled species. The rank `clade` is for any
+ * named taxon between the other ranks, such as Serpentes ("Snake"); its `species` list is empty.
+ */
+export const taxonProfileSchema = z.strictObject({
+  ...groupProfileFields,
+  rank: z.enum(['family', 'clade', 'order', 'class', 'phylum']),
   species: z.array(speciesProfileSchema),
+});
+
+/**
+ * One file under data/popularGroups: a genus or an informal group within a taxon, such as "Eagle". `scientificName`
+ * is that taxon, and the profile describes a label that pairs it with `commonName`.
+ */
+export const popularGroupProfileSchema = z.strictObject({
+  ...groupProfileFields,
+  /** The genera and species that inherit the profile ahead of their family's. */
+  members: z.array(z.string().min(1)),
 });
 
 export type ProfileTopic = keyof z.infer<typeof topicsSchema>;
 export type SpeciesProfile = z.infer<typeof speciesProfileSchema>;
 export type TaxonProfile = z.infer<typeof taxonProfileSchema>;
+export type PopularGroupProfile = z.infer<typeof popularGroupProfileSchema>;

@@ -2,19 +2,31 @@ import type { Species } from '@fernlark/contract';
 import type { AssetDirectories } from '@fernlark/functions/src/assetDirectories';
 import { createTopicTextReader } from './layeredContent';
 import { createTaxonFinder, getNameKey, listNames, type TaxonFinder } from './nameIndex';
-import { listProfiles, loadProfileFiles, type Profile } from './profiles';
+import { createProfileIndex } from './profileIndex';
+import { listProfiles, loadPopularGroups, loadProfileFiles, type Profile } from './profiles';
+import type { PopularGroupProfile } from './profileSchema';
 import { createSpeciesInfo } from './speciesInfo';
 import { readBundledPhoto } from './speciesPhotos';
 import { createTaxonSearch } from './speciesSearch';
 import { createTaxon, loadSpeciesTable } from './speciesTable';
-import { GROUP_ROOT_NAMES, type ContentTopic, type Taxon, type TaxonLabel, type TopicText } from './taxon';
+import {
+  getGenus,
+  GROUP_ROOT_NAMES,
+  type ContentTopic,
+  type Taxon,
+  type TaxonLabel,
+  type TopicText,
+} from './taxon';
 
 export interface SpeciesCatalog {
   /** Every taxon of the species table. */
   taxa: Taxon[];
   /** Looks up a scientific name, a synonym or a common name, ignoring case, accents and punctuation. */
   findTaxon: (name: string) => Taxon | null;
-  /** Like `findTaxon`, but a label without a match gets a taxon under its genus's family or its group. */
+  /**
+   * Like `findTaxon`, but a label such as Accipitridae "Eagle" gets its popular group, and a label without a match
+   * gets a taxon under its genus's family or its group.
+   */
   resolveLabel: (label: TaxonLabel) => Taxon;
   findBirdCode: (name: string) => string | null;
   /** True when `taxon` has a written profile of its own. */
@@ -27,18 +39,16 @@ export interface SpeciesCatalog {
 
 /** Returns a taxon for a label that the table lacks, in the family of its genus or else in its group. */
 function createUnlistedTaxon(label: TaxonLabel, taxa: Taxon[]): Taxon {
-  const genusPrefix = `${label.scientificName.split(' ')[0]} `;
-  const groupTaxa = taxa.filter(({ taxonGroup }) => taxonGroup === label.taxonGroup);
-  const relative = groupTaxa.find(({ scientificName }) => scientificName.startsWith(genusPrefix));
-  return {
-    ...createTaxon(
-      { name: label.scientificName, commonName: label.commonName || label.scientificName },
-      label.taxonGroup,
-    ),
-    lineage:
-      relative?.lineage ??
-      groupTaxa.filter(({ scientificName }) => scientificName === GROUP_ROOT_NAMES[label.taxonGroup]),
-  };
+  const { scientificName, commonName, taxonGroup } = label;
+  const groupTaxa = taxa.filter((taxon) => taxon.taxonGroup === taxonGroup);
+  const relative = groupTaxa.find((taxon) => taxon.scientificName.startsWith(`${getGenus(scientificName)} `));
+  const unlistedTaxon = createTaxon(
+    { name: scientificName, commonName: commonName || scientificName },
+    taxonGroup,
+  );
+  unlistedTaxon.lineage =
+    relative?.lineage ?? groupTaxa.filter((taxon) => taxon.scientificName === GROUP_ROOT_NAMES[taxonGroup]);
+  return unlistedTaxon;
 }
 
 /** A label's own name survives when it names a group, a breed or two forms; a checklist's name gives way to the table's. */
@@ -50,24 +60,22 @@ function chooseCommonName(label: TaxonLabel, taxon: Taxon): string {
     : label.commonName;
 }
 
-export function createSpeciesCatalog(
+function createSpeciesCatalog(
   taxa: Taxon[],
   profiles: Profile[],
+  popularGroups: PopularGroupProfile[],
   photoDirectory: string,
 ): SpeciesCatalog {
   const findTaxon = createTaxonFinder(taxa);
-  const profilesByTaxon = new Map<Taxon, Profile>();
-  for (const profile of profiles) {
-    const taxon = findTaxon(profile.scientificName);
-    if (taxon) profilesByTaxon.set(taxon, profile);
-  }
-  const getTopicTexts = createTopicTextReader(taxa, profilesByTaxon);
-  const hasProfile = (taxon: Taxon) => profilesByTaxon.has(taxon);
+  const profileIndex = createProfileIndex(profiles, popularGroups, findTaxon);
+  const getTopicTexts = createTopicTextReader(taxa, profileIndex);
+  const hasProfile = (taxon: Taxon) => profileIndex.findProfile(taxon) !== undefined;
   const searchTaxa = createTaxonSearch(taxa, hasProfile);
   let findBird: TaxonFinder | undefined;
 
   function resolveLabel(label: TaxonLabel): Taxon {
-    return findTaxon(label.scientificName) ?? createUnlistedTaxon(label, taxa);
+    const taxon = findTaxon(label.scientificName) ?? createUnlistedTaxon(label, taxa);
+    return profileIndex.findPopularGroup(taxon, label.commonName) ?? taxon;
   }
 
   async function createSpecies(taxon: Taxon, commonName: string): Promise<Species> {
@@ -105,9 +113,10 @@ export async function loadSpeciesCatalog({
   dataDirectory,
   photoDirectory,
 }: AssetDirectories): Promise<SpeciesCatalog> {
-  const [taxa, profileFiles] = await Promise.all([
-    loadSpeciesTable(dataDirectory),
-    loadProfileFiles(dataDirectory),
-  ]);
-  return createSpeciesCatalog(taxa, listProfiles(profileFiles), photoDirectory);
+  return createSpeciesCatalog(
+    await loadSpeciesTable(dataDirectory),
+    listProfiles(loadProfileFiles(dataDirectory)),
+    loadPopularGroups(dataDirectory),
+    photoDirectory,
+  );
 }

@@ -1,11 +1,12 @@
 import type { FactTopic, SpeciesInfo } from '@fernlark/contract';
 import type { TopicTextReader } from './layeredContent';
 import type { BundledPhoto } from './speciesPhotos';
-import type { ContentLayer, ContentTopic, Taxon, TopicText } from './taxon';
+import type { ContentLayer, Taxon, TaxonRank, TopicText } from './taxon';
 
 const MAX_KEY_FACT_COUNT = 5;
 const MAX_TIP_COUNT = 4;
 
+/** The order of a taxon's own facts. Facts about a group follow in the order of `listFactSources`. */
 const DISPLAY_ORDER: FactTopic[] = [
   'highlight',
   'appearance',
@@ -14,10 +15,14 @@ const DISPLAY_ORDER: FactTopic[] = [
   'behaviour',
   'breeding',
   'migration',
-  'range',
   'lifespan',
   'conservation',
 ];
+
+const GROUP_NOUNS: Partial<Record<TaxonRank, string>> = { family: 'family', clade: 'group', order: 'order' };
+
+/** The subject of a sentence on range, such as "Robber flies" in "Robber flies occur in Africa." */
+const RANGE_SUBJECT = /^(?!Most |Many ).+?(?= (?:are|live|occur|range) )/;
 
 export interface KeyFact extends TopicText {
   topic: FactTopic;
@@ -25,48 +30,64 @@ export interface KeyFact extends TopicText {
 
 type FactSource = [ContentLayer, FactTopic];
 
-/** The candidates for key facts, best first. A value that most species share ranks below a group's highlight. */
+/** The candidates for key facts, best first. A group's appearance helps to check a match, so it outranks minor traits. */
 function listFactSources({ traits }: Taxon): FactSource[] {
   const isAtRisk = traits.iucnCategory !== undefined && !['LC', 'DD'].includes(traits.iucnCategory);
-  const isMigrant = traits.migration !== undefined && traits.migration !== 'resident';
+  const isMigrant = traits.migration === 'migratory' || traits.migration === 'partial';
   const listSources = (layer: ContentLayer, ...topics: (FactTopic | false)[]) =>
     topics.filter((topic) => topic !== false).map((topic): FactSource => [layer, topic]);
   return [
     ...listSources('traits', 'size', isAtRisk && 'conservation'),
     ...listSources('profile', 'highlight', 'appearance', 'diet', 'behaviour', 'breeding'),
-    ...listSources('traits', 'diet', 'breeding', isMigrant && 'migration', 'behaviour', 'range', 'lifespan'),
-    ...listSources('group', 'highlight'),
-    ...listSources('traits', 'conservation'),
-    ...listSources('group', 'appearance', 'diet', 'behaviour', 'breeding'),
+    ...listSources('group', 'appearance'),
+    ...listSources('traits', 'diet', 'breeding', isMigrant && 'migration', 'behaviour'),
+    ...listSources('group', 'diet', 'highlight'),
+    ...listSources('traits', 'lifespan', 'conservation'),
+    ...listSources('group', 'behaviour', 'breeding'),
   ];
 }
 
 /** Returns the key facts with at most one on each topic, and those about a wider group last. */
 export function selectKeyFacts(taxon: Taxon, getTopicTexts: TopicTextReader): KeyFact[] {
   const factsByTopic = new Map<FactTopic, KeyFact>();
-  const isRangeInHabitat = getTopicTexts(taxon, 'habitat')[0]?.layer !== 'group';
   for (const [layer, topic] of listFactSources(taxon)) {
     if (factsByTopic.size === MAX_KEY_FACT_COUNT) break;
-    if (factsByTopic.has(topic) || (topic === 'range' && isRangeInHabitat)) continue;
+    if (factsByTopic.has(topic)) continue;
     const topicText = getTopicTexts(taxon, topic).find((candidate) => candidate.layer === layer);
     if (topicText) factsByTopic.set(topic, { ...topicText, topic });
   }
-  const facts = DISPLAY_ORDER.flatMap((topic) => factsByTopic.get(topic) ?? []);
-  return [...facts.filter(({ group }) => !group), ...facts.filter(({ group }) => group)];
+  const ownFacts = DISPLAY_ORDER.flatMap((topic) => factsByTopic.get(topic) ?? []).filter(
+    ({ group }) => !group,
+  );
+  return [...ownFacts, ...[...factsByTopic.values()].filter(({ group }) => group)];
 }
 
 /** Returns the text, preceded by a note when it describes a wider group and not the taxon itself. */
 function formatTopicText({ text, group }: TopicText): string {
   if (!group) return text;
-  return `About its ${group.rank === 'family' || group.rank === 'order' ? group.rank : 'wider group'}: ${text}`;
+  return `About its ${GROUP_NOUNS[group.rank] ?? 'wider group'}: ${text}`;
 }
 
+/** Of consecutive texts about one group, only the first gets the note. */
+function formatTextList(texts: TopicText[]): string[] {
+  return texts.map((topicText, index) =>
+    topicText.group?.pluralName === texts[index - 1]?.group?.pluralName
+      ? topicText.text
+      : formatTopicText(topicText),
+  );
+}
+
+/** Joins the habitat and the taxon's own range, with a group's habitat last so that its note covers nothing else. */
 function getHabitat(taxon: Taxon, getTopicTexts: TopicTextReader): string {
   const [habitat] = getTopicTexts(taxon, 'habitat');
   if (!habitat) return '';
-  const [range] = getTopicTexts(taxon, 'range');
-  const hasOwnRange = habitat.layer !== 'group' && range !== undefined && range.layer !== 'group';
-  return hasOwnRange ? `${habitat.text} ${range.text}` : formatTopicText(habitat);
+  const range = getTopicTexts(taxon, 'range').find(({ group }) => !group)?.text;
+  if (!range) return formatTopicText(habitat);
+  if (habitat.group) return `${range} ${formatTopicText(habitat)}`;
+  const rangeWithPronoun = range.replace(RANGE_SUBJECT, (subject) =>
+    habitat.text.startsWith(`${subject} live `) ? 'They' : subject,
+  );
+  return `${habitat.text} ${rangeWithPronoun}`;
 }
 
 /** A profile's tips stand alone. Tips from traits are followed by those of the nearest profiled group. */
@@ -77,7 +98,14 @@ function getTips(taxon: Taxon, getTopicTexts: TopicTextReader): string[] {
     tips[0]?.layer === 'profile'
       ? tips.filter((tip) => tip.layer === 'profile')
       : tips.filter((tip) => !tip.group || tip.group.pluralName === nearestGroupName);
-  return selectedTips.slice(0, MAX_TIP_COUNT).map(formatTopicText);
+  return formatTextList(selectedTips.slice(0, MAX_TIP_COUNT));
+}
+
+/** Only the profile that gave the appearance gives the voice: a silent family must not get its order's song. */
+function getVoice(taxon: Taxon, getTopicTexts: TopicTextReader): string | null {
+  const [appearance] = getTopicTexts(taxon, 'appearance');
+  const [voice] = getTopicTexts(taxon, 'voice');
+  return voice && voice.group?.pluralName === appearance?.group?.pluralName ? formatTopicText(voice) : null;
 }
 
 export function createSpeciesInfo(
@@ -85,18 +113,16 @@ export function createSpeciesInfo(
   getTopicTexts: TopicTextReader,
   photo: BundledPhoto,
 ): SpeciesInfo {
-  // A group's voice or look-alikes would not help the user to check a match.
-  const getOwnText = (topic: ContentTopic) =>
-    getTopicTexts(taxon, topic).find(({ layer }) => layer === 'profile')?.text ?? null;
   const keyFacts = selectKeyFacts(taxon, getTopicTexts);
   const [caution] = getTopicTexts(taxon, 'caution');
   return {
-    keyFacts: keyFacts.map(formatTopicText),
+    keyFacts: formatTextList(keyFacts),
     keyFactTopics: keyFacts.map(({ topic }) => topic),
     habitat: getHabitat(taxon, getTopicTexts),
     observationTips: getTips(taxon, getTopicTexts),
-    voice: getOwnText('voice'),
-    lookAlikes: getOwnText('lookAlikes'),
+    voice: getVoice(taxon, getTopicTexts),
+    // A group's look-alikes would not help the user to check a match.
+    lookAlikes: getTopicTexts(taxon, 'lookAlikes').find(({ group }) => !group)?.text ?? null,
     caution: caution ? formatTopicText(caution) : null,
     ...photo,
   };

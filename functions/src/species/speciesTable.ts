@@ -32,26 +32,46 @@ export function getTableFilePath(dataDirectory: string, taxonGroup: TaxonGroup):
   return path.join(dataDirectory, 'species', `${taxonGroup}.json`);
 }
 
+/** A class, so that a cold start does not build thousands of `imageCredit` URLs. */
+class TableTaxon implements Taxon {
+  scientificName;
+  commonName;
+  rank;
+  synonyms;
+  otherCommonNames;
+  lineage: Taxon[] = [];
+  birdCode;
+  commonness;
+  traits;
+  photo;
+  taxonGroup;
+
+  constructor(row: TaxonRow, taxonGroup: TaxonGroup) {
+    this.scientificName = row.name;
+    this.commonName = row.commonName;
+    this.rank = row.rank ?? 'species';
+    this.synonyms = row.synonyms ?? [];
+    this.otherCommonNames = row.otherNames ?? [];
+    this.birdCode = row.code ?? null;
+    this.commonness = row.commonness ?? 0;
+    this.traits = row.traits ?? {};
+    this.photo = row.photo ?? null;
+    this.taxonGroup = taxonGroup;
+  }
+
+  get imageCredit() {
+    return this.photo && getImageCredit(this.photo);
+  }
+}
+
 export function createTaxon(row: TaxonRow, taxonGroup: TaxonGroup): Taxon {
-  return {
-    scientificName: row.name,
-    commonName: row.commonName,
-    rank: row.rank ?? 'species',
-    taxonGroup,
-    synonyms: row.synonyms ?? [],
-    otherCommonNames: row.otherNames ?? [],
-    lineage: [],
-    birdCode: row.code ?? null,
-    commonness: row.commonness ?? 0,
-    traits: row.traits ?? {},
-    photo: row.photo ?? null,
-    imageCredit: row.photo ? getImageCredit(row.photo) : null,
-  };
+  return new TableTaxon(row, taxonGroup);
 }
 
 async function readTableFile(dataDirectory: string, taxonGroup: TaxonGroup): Promise<TaxonRow[]> {
   const filePath = getTableFilePath(dataDirectory, taxonGroup);
-  return parseDataFile(filePath, await readFile(filePath, 'utf8'), tableFileSchema);
+  // `toString` decodes in one pass; with an encoding, `readFile` decodes chunks and joins them.
+  return parseDataFile(filePath, (await readFile(filePath)).toString(), tableFileSchema);
 }
 
 /** Reads and validates the table's files, and links each taxon to its wider groups. */

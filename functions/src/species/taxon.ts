@@ -3,7 +3,7 @@ import type { ProfileTopic } from './profileSchema';
 import type { CommonsPhoto } from './speciesPhotos';
 import type { Traits } from './traitsSchema';
 
-/** `clade` is any other named group, such as a suborder. */
+/** `clade` is any other named group, such as a suborder or a popular group. */
 export const TAXON_RANKS = ['species', 'genus', 'family', 'clade', 'order', 'class', 'phylum'] as const;
 export type TaxonRank = (typeof TAXON_RANKS)[number];
 
@@ -17,6 +17,10 @@ export const GROUP_ROOT_NAMES: Record<TaxonGroup, string> = {
   insect: 'Insecta',
   other: 'Animalia',
 };
+
+export function getGenus(scientificName: string): string {
+  return scientificName.replace(/ .*/, '');
+}
 
 /** A species or a wider group of the species table. */
 export interface Taxon {
@@ -37,7 +41,7 @@ export interface Taxon {
   traits: Traits;
   photo: CommonsPhoto | null;
   /** The credit of `photo`, whether or not its file is bundled. */
-  imageCredit: ImageCredit | null;
+  readonly imageCredit: ImageCredit | null;
 }
 
 /** The names that a classifier gives to one of its answers. */
@@ -52,7 +56,7 @@ export type ContentTopic =
 
 /**
  * `profile` is the taxon's own written profile, `traits` a sentence generated from its values, and `group`
- * the written profile of its family or of a wider group.
+ * the written profile of its popular group, its family or a wider group.
  */
 export type ContentLayer = 'profile' | 'traits' | 'group';
 

@@ -1,14 +1,12 @@
+import type { TaxonGroup } from '@fernlark/contract';
 import type { CommonsPhoto } from '@fernlark/functions/src/species/speciesPhotos';
 import { z } from 'zod';
+import { cleanAuthor, isDrawing, isNotLiveAnimal } from './photoMetadata';
 import { readSourceRows, readSourceText, type SourceRow } from './sourceFiles';
 
 const FREE_LICENCE = /^(CC0|CC BY|Public domain)/;
 const PHOTO_FORMAT = /\.(jpe?g|png|webp)$/i;
-/** Words in the names of range maps, museum specimens, eggs and skeletons. */
-const NOT_A_LIVE_ANIMAL =
-  /(?<![a-z])(map|dist|distr|distribution|area|rangemap|specimen|holotype|naturalis|rmnh|mhnt|mwnh|museum|museo|taxidermy|stuffed|skull|skeleton|eggs?|stamp)(?![a-z])/i;
 const COMMONS_FILE_URL = /\/wikipedia\/commons\/(?:thumb\/)?[0-9a-f]\/[0-9a-f]{2}\/([^/]+)/;
-const MAX_AUTHOR_LENGTH = 100;
 
 const openFaunaSchema = z.record(
   z.string(),
@@ -16,15 +14,6 @@ const openFaunaSchema = z.record(
 );
 
 type PhotoEntry = [scientificName: string, photo: CommonsPhoto];
-
-/** Returns undefined for an anonymous author or a citation; the photo's page then gives the credit. */
-function cleanAuthor(author: string): string | undefined {
-  const name = author
-    .replace(/^No machine-readable author provided\. (.+) assumed .*$/, '$1')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return name === '' || name.length > MAX_AUTHOR_LENGTH || /unknown|https?:/i.test(name) ? undefined : name;
-}
 
 function getLicenceName(licenceUrl: string): string {
   const [, terms, version] = /\/licenses\/([a-z-]+)\/([\d.]+)/.exec(licenceUrl) ?? [];
@@ -75,11 +64,22 @@ export function readPopularSpeciesNames(): string[] {
   return [...readMirroredPhotos(), ...readPopularPhotos()].map(([name]) => name);
 }
 
-/** Returns a lookup of a species' photo by its names: a mirrored one first, then one with a named author. */
-export function loadPhotoIndex(): (names: string[]) => CommonsPhoto | undefined {
-  const remoteIndexes = [readPopularPhotos(), readOpenFaunaPhotos(), readLeadPhotos()].map((entries) =>
-    entries.filter(([, { file }]) => PHOTO_FORMAT.test(file) && !NOT_A_LIVE_ANIMAL.test(file)),
+export type PhotoFinder = (names: string[], taxonGroup: TaxonGroup) => CommonsPhoto | undefined;
+
+/**
+ * Returns a lookup of a species' photo by its names: a mirrored one first, then one with a named author. A drawing
+ * stands in only for a bird without a photograph, since bird plates show the field marks.
+ */
+export function loadPhotoIndex(): PhotoFinder {
+  const remoteEntries = [readPopularPhotos(), readOpenFaunaPhotos(), readLeadPhotos()].map((entries) =>
+    entries.filter(([, photo]) => PHOTO_FORMAT.test(photo.file) && !isNotLiveAnimal(photo)),
   );
-  const indexes = [readMirroredPhotos(), ...remoteIndexes].map((entries) => new Map(entries));
-  return (names) => indexes.flatMap((index) => names.map((name) => index.get(name))).find(Boolean);
+  const indexes = [readMirroredPhotos(), ...remoteEntries].map((entries) => new Map(entries));
+  return (names, taxonGroup) => {
+    const photos = indexes.flatMap((index) => names.flatMap((name) => index.get(name) ?? []));
+    // An index without authors can list a drawing that another index identifies by its artist.
+    const drawingFiles = photos.filter(isDrawing).map(({ file }) => file);
+    const photograph = photos.find(({ file }) => !drawingFiles.includes(file));
+    return photograph ?? (taxonGroup === 'bird' ? photos[0] : undefined);
+  };
 }
