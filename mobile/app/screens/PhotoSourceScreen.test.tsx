@@ -65,7 +65,7 @@ test('a photo without an animal leads back here', async () => {
   await pickGalleryPhoto();
   expect(screen.getByText(/Try a sharper or closer photo/)).toBeOnTheScreen();
 
-  await pressButton('Try another photo');
+  await pressButton('Discard and try another photo');
 
   expect(screen.getByRole('button', { name: 'Gallery' })).toBeOnTheScreen();
 });
