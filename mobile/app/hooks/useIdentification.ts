@@ -14,7 +14,13 @@ export function useIdentification(find: Find) {
     queryFn: () => repository.readIdentification(find),
     placeholderData: keepPreviousData,
   });
-  const candidates = getListedCandidates(data?.candidates ?? [], find.chosenCandidateId);
+  // The user's own pick stands in for the model's candidate of the same name.
+  const candidates = getListedCandidates(data?.candidates ?? [], find.chosenCandidateId).filter(
+    ({ id, commonName }) =>
+      id === find.chosenCandidateId ||
+      find.species?.confidence !== null ||
+      commonName !== find.species.commonName,
+  );
   return {
     isError,
     isLoading: isPending || isPlaceholderData,

@@ -70,6 +70,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
     const findIds = [find.id, ...(await addExtraFinds())];
     playLightHaptic();
     showMessage(getSavedMessage());
+    services.queue.release(find.id);
     leave(() => {
       navigation.dispatch(StackActions.popToTop());
       if (decision.needsManualPin) navigation.navigate('PinPicker', { findIds });
@@ -88,7 +89,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
 
   function askBeforeLeaving(): void {
     runActivity('asking', async () => {
-      services.queue.cancel(find.id);
+      services.queue.hold(find.id);
       const choice = await askChoice({
         title: find.species ? t('save.leaveTitle') : t(`analyzing.leaveTitle.${find.method}`),
         choices: [
@@ -97,9 +98,13 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
         ],
         dismissLabel: t('save.stay'),
       });
-      if (choice === 'discard') discardFind();
-      const isLeaving = choice === 'discard' || (choice === 'save' && (await saveFind()));
-      if (!isLeaving) services.queue.sendNow(find.id);
+      let isLeaving = choice === 'discard';
+      try {
+        if (choice === 'discard') discardFind();
+        if (choice === 'save') isLeaving = await saveFind();
+      } finally {
+        if (!isLeaving) services.queue.sendNow(find.id);
+      }
       return isLeaving;
     });
   }

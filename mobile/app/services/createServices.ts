@@ -120,8 +120,8 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
 
     async deleteFind(findId: string): Promise<void> {
       if (playback.store.getState().findId === findId) playback.stop();
-      queue.cancel(findId);
-      await storage.deleteFind(findId);
+      queue.hold(findId);
+      await storage.deleteFind(findId).finally(() => queue.release(findId));
       fileSharer.removeSharedFile();
     },
 

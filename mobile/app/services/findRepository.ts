@@ -119,12 +119,14 @@ export function createFindRepository(
     chooseSpeciesByName: (findId: string, species: Species) =>
       editFind(findId, async (find) => {
         const { candidates, featureMarks } = await readIdentification(find);
+        // When the model also heard the species, the pick keeps that span.
+        const heard = candidates.find(({ scientificName }) => scientificName === species.scientificName);
         const fields = {
           id: createId(),
           rank: 0,
           confidence: null,
-          startSec: null,
-          endSec: null,
+          startSec: heard?.startSec ?? null,
+          endSec: heard?.endSec ?? null,
           isUnusualHere: false,
         };
         const chosen = await storeCandidate(findId, { ...species, ...fields });

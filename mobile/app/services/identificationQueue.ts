@@ -42,6 +42,7 @@ export function createIdentificationQueue({ storage, identifyFind, canSendAutoma
   const store = createStore<QueueState>(() => ({ activeFindId: null, failures: {} }));
   let requestedFindIds: string[] = [];
   let activeRequest: { controller: AbortController; isAutomatic: boolean } | null = null;
+  const heldFindIds = new Set<string>();
   let pausedUntilMs = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -79,7 +80,9 @@ export function createIdentificationQueue({ storage, identifyFind, canSendAutoma
     if (requestedFind) return void sendFind(requestedFind, false);
     if (!canSendAutomatically()) return;
 
-    const pendingFinds = storage.getFinds().filter(({ status }) => status === 'pending');
+    const pendingFinds = storage
+      .getFinds()
+      .filter(({ id, status }) => status === 'pending' && !heldFindIds.has(id));
     const dueFind = pendingFinds.findLast((find) => getDueTime(find) <= Date.now());
     if (dueFind) return void sendFind(dueFind, true);
     if (pendingFinds.length > 0) {
@@ -94,16 +97,21 @@ export function createIdentificationQueue({ storage, identifyFind, canSendAutoma
     sendNow(findId: string): void {
       if (store.getState().activeFindId === findId && !activeRequest?.controller.signal.aborted) return;
       setFailure(findId, undefined);
+      heldFindIds.delete(findId);
       requestedFindIds.push(findId);
       if (activeRequest?.isAutomatic) activeRequest.controller.abort();
       sendNextFind();
     },
 
-    /** Stops the find's request. The find stays pending and is sent again after the back-off. */
-    cancel(findId: string): void {
+    /** Stops the find's request. The find stays pending, and is not sent until `sendNow` or `release`. */
+    hold(findId: string): void {
+      heldFindIds.add(findId);
       requestedFindIds = requestedFindIds.filter((requestedId) => requestedId !== findId);
       if (store.getState().activeFindId === findId) activeRequest?.controller.abort();
-      else if (!store.getState().failures[findId]) recordFailure(findId, 'cancelled', 1);
+    },
+
+    release(findId: string): void {
+      heldFindIds.delete(findId);
       sendNextFind();
     },
 
