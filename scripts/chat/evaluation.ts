@@ -18,7 +18,7 @@ export type EvaluationCase = z.infer<typeof evaluationCaseSchema>;
 export type Outcome = 'answered' | 'admitted' | 'wrong' | 'wronglyRefused' | 'refused' | 'notRefused';
 
 /** An answer that admits a gap counts as unanswered even when the fact that it offers matches. */
-const ADMISSION = /^I (am not sure|have no (notes|figure))/;
+const ADMISSION = /^I (am not sure|have no (notes|figure|dates))/;
 
 export async function readEvaluationCases(filePath: string): Promise<EvaluationCase[]> {
   const rows = parse(await readFile(filePath), { columns: true, delimiter: '\t', quote: false });

@@ -21,6 +21,8 @@ export type Lexicon = z.infer<typeof lexiconSchema>;
 const animalKindSchema = z.strictObject({
   /** The first name is the kind's id. */
   names: z.tuple([z.string()], z.string()),
+  /** Names of its young that imply the kind, such as "tadpole". */
+  youngNames: wordsSchema.default([]),
   /** Scientific names of its members. The first that the catalog knows answers questions about the kind. */
   taxa: wordsSchema,
 });

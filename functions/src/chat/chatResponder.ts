@@ -25,12 +25,12 @@ export async function loadChatResponder({ catalog, directories }: ChatDependenci
     loadSentenceEncoder(),
   ]);
   const subjects = createSubjectFactory(catalog, content.animalKinds);
-  const readQuestion = createQuestionReader({ catalog, content, subjects, model, encodeSentences });
+  const reader = createQuestionReader({ catalog, content, subjects, model, encodeSentences });
   const extractKeywords = createKeywordExtractor(content.lexicon);
 
   return async (request) => {
     const ownSubject = subjects.fromLabel(request.species);
-    const turns = await resolveTurns(request, ownSubject, readQuestion, content);
+    const turns = await resolveTurns(request, ownSubject, reader, content);
     const earlierAnswers = request.messages
       .filter(({ role }) => role === 'assistant')
       .map(({ text }) => text);

@@ -2,7 +2,8 @@ import type { ChatRequest } from '@fernlark/contract';
 import type { ChatContent } from './chatContent';
 import type { Subject } from './subject';
 import type { Mention } from './understanding/animalMentions';
-import { ANIMAL_PRONOUNS, isSelfContained } from './understanding/intentChoice';
+import { isSelfContained } from './understanding/intentChoice';
+import { findPronounIndex } from './understanding/pronouns';
 import type { QuestionReader, Reading } from './understanding/questionReader';
 
 /** A question with its references to earlier messages resolved. */
@@ -18,24 +19,32 @@ export interface Turn {
   wantsMore: boolean;
 }
 
-type PreviousTurnLoader = () => Promise<Turn | null>;
+interface History {
+  loadPreviousTurn: () => Promise<Turn | null>;
+  /** False when no recent question names another animal, which saves reading the earlier questions. */
+  mayHaveOtherSubject: () => boolean;
+}
 
+/** A pronoun can stand for an animal that was named at most this many questions ago. */
+const PRONOUN_SCOPE_QUESTION_COUNT = 2;
+const ELLIPTICAL_QUESTION = /^(and|(and )?(what|how) about) (in|the|its|their|for) (the )?\w+$/;
+
+/** "How many mice does it eat?" names its object before its subject. */
+const QUANTIFIERS = new Set(['many', 'much', 'what', 'which', 'of']);
 const POSSESSIVES = new Set(['my', 'our']);
 /** After these words an animal is the object: "eat mice?", "bigger than a crow?". */
 const OBJECT_MARKERS = new Set(['eat', 'eats', 'than', 'versus', 'other']);
-/** The "it" of "is it true that" or "does it take" is no animal. */
-const DUMMY_PRONOUN =
-  /^it (is )?(true|take|takes|mean|(ok|safe|legal|illegal|normal|bad|possible) (to|for|if|that))\b/;
 /** In these intents the subject is a pronoun wherever it stands: "do cats eat it?". */
-const PRONOUN_FIRST_INTENTS = new Set(['predators', 'comparison', 'pet_danger', 'pet_injury']);
+const PRONOUN_FIRST_INTENTS = new Set([
+  'predators',
+  'comparison',
+  'pet_danger',
+  'pet_injury',
+  'feeding',
+  'unknown',
+]);
 /** After "does it eat mice?", "what about frogs?" changes the object and not the subject. */
 const OBJECT_INTENTS = new Set(['diet', 'predators', 'pet_danger', 'comparison']);
-
-function findPronounIndex(words: string[]): number {
-  return words.findIndex(
-    (word, index) => ANIMAL_PRONOUNS.has(word) && !DUMMY_PRONOUN.test(words.slice(index).join(' ')),
-  );
-}
 
 /** Returns the named animal that the question is about, or undefined when a pronoun or nothing stands for it. */
 function findSubjectMention({ intent, words, mentions }: Reading, ownSubject: Subject): Mention | undefined {
@@ -44,13 +53,16 @@ function findSubjectMention({ intent, words, mentions }: Reading, ownSubject: Su
   const ownMention = mentions.find(({ subject }) => subject === ownSubject);
   if (PRONOUN_FIRST_INTENTS.has(intent) && (hasPronoun || ownMention)) return ownMention;
 
-  return mentions.find(({ wordIndex, subject }) => {
+  return mentions.find(({ wordIndex, subject, kindId }) => {
     const precedingWords = words.slice(Math.max(0, wordIndex - 2), wordIndex);
     const isPet = precedingWords.some((word) => POSSESSIVES.has(word)) && subject !== ownSubject;
     const isObject = intent !== 'predators' && precedingWords.some((word) => OBJECT_MARKERS.has(word));
-    const followsPronoun = hasPronoun && pronounIndex < wordIndex && subject !== ownSubject;
+    const yieldsToPronoun =
+      hasPronoun &&
+      subject !== ownSubject &&
+      (pronounIndex < wordIndex || QUANTIFIERS.has(words[wordIndex - 1] ?? ''));
     // "Animal" names no species, so the question stays on the conversation's own.
-    return subject && subject.taxon.rank !== 'phylum' && !isPet && !isObject && !followsPronoun;
+    return subject && kindId !== 'animal' && !isPet && !isObject && !yieldsToPronoun;
   });
 }
 
@@ -75,11 +87,13 @@ function resolveFollowUp(reading: Reading, turn: Turn, previous: Turn, content: 
     const intent = content.topics.has(previous.intent) ? previous.intent : 'overview';
     return { ...turn, intent, words: previous.words };
   }
-  const followUps: Partial<Record<string, string>> = content.topics.get(previous.intent)?.followUps ?? {};
-  const intent = followUps[reading.intent.replace('follow_up_', '')];
-  return intent
-    ? { ...previous, intent, words: reading.words, wantsMore: false }
-    : { ...previous, intent: getDefaultIntent(reading.intent), words: reading.words, wantsMore: false };
+  const intent = content.topics.get(previous.intent)?.followUps[reading.intent.replace('follow_up_', '')];
+  return {
+    ...previous,
+    intent: intent ?? getDefaultIntent(reading.intent),
+    words: reading.words,
+    wantsMore: false,
+  };
 }
 
 /** The meaning of a follow-up that has no earlier topic to continue. */
@@ -89,17 +103,19 @@ function getDefaultIntent(intent: string): string {
     same_question: 'overview',
     follow_up_where: 'habitat',
   };
-  return defaults[intent] ?? 'unknown';
+  return defaults[intent] ?? (isSelfContained(intent) ? intent : 'unknown');
 }
 
-function isFollowUp(intent: string): boolean {
-  return intent === 'more' || intent === 'same_question' || intent.startsWith('follow_up_');
+function isFollowUp({ intent, words, mentions }: Reading, { topics }: ChatContent): boolean {
+  const isElliptical =
+    topics.has(intent) && mentions.length === 0 && ELLIPTICAL_QUESTION.test(words.join(' '));
+  return isElliptical || intent === 'more' || intent === 'same_question' || intent.startsWith('follow_up_');
 }
 
 async function resolveReading(
   reading: Reading,
   ownSubject: Subject,
-  loadPreviousTurn: PreviousTurnLoader,
+  { loadPreviousTurn, mayHaveOtherSubject }: History,
   content: ChatContent,
 ): Promise<Turn> {
   const mention = findSubjectMention(reading, ownSubject);
@@ -113,7 +129,7 @@ async function resolveReading(
     isPlural: mention?.isPlural ?? false,
     wantsMore: false,
   };
-  if (isFollowUp(reading.intent)) {
+  if (isFollowUp(reading, content)) {
     const previous = await loadPreviousTurn();
     return previous
       ? resolveFollowUp(reading, turn, previous, content)
@@ -126,7 +142,7 @@ async function resolveReading(
     const otherSubject = previous?.subject === ownSubject ? previous.otherSubject : previous?.subject;
     return { ...turn, otherSubject: otherSubject ?? null };
   }
-  if (mention || !content.topics.has(reading.intent)) return turn;
+  if (mention || !content.topics.has(reading.intent) || !mayHaveOtherSubject()) return turn;
 
   const previous = await loadPreviousTurn();
   return previous && continuesSubject(reading.words, previous)
@@ -138,16 +154,24 @@ async function resolveReading(
 export async function resolveTurns(
   { question, messages }: ChatRequest,
   ownSubject: Subject,
-  readQuestion: QuestionReader,
+  reader: QuestionReader,
   content: ChatContent,
 ): Promise<Turn[]> {
   const questions = [...messages.filter(({ role }) => role === 'user').map(({ text }) => text), question];
 
   async function resolveMessage(index: number): Promise<Turn[]> {
     const turns: Turn[] = [];
-    for (const reading of await readQuestion(questions[index] ?? '', ownSubject)) {
-      const loadPreviousTurn = async () => turns.at(-1) ?? findLastTopicTurn(index - 1);
-      turns.push(await resolveReading(reading, ownSubject, loadPreviousTurn, content));
+    for (const reading of await reader.readMessage(questions[index] ?? '', ownSubject)) {
+      const history: History = {
+        loadPreviousTurn: async () => turns.at(-1) ?? findLastTopicTurn(index - 1),
+        mayHaveOtherSubject: () =>
+          turns.length > 0 ||
+          questions
+            .slice(0, index)
+            .slice(-PRONOUN_SCOPE_QUESTION_COUNT)
+            .some((text) => reader.namesOtherAnimal(text, ownSubject)),
+      };
+      turns.push(await resolveReading(reading, ownSubject, history, content));
     }
     return turns;
   }

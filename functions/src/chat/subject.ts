@@ -32,6 +32,8 @@ export function fillName(template: string, subject: Subject): string {
 }
 
 export function createSubjectFactory(catalog: SpeciesCatalog, animalKinds: AnimalKind[]): SubjectFactory {
+  const kindSubjects = new Map<AnimalKind, Subject | null>();
+
   function createSubject(taxon: Taxon, name: string, breed: string | null = null): Subject {
     const scientificNames = [taxon, ...taxon.lineage].map(({ scientificName }) => scientificName);
     const headNoun = splitWords(name).at(-1) ?? '';
@@ -46,26 +48,34 @@ export function createSubjectFactory(catalog: SpeciesCatalog, animalKinds: Anima
     return { taxon, name, breed, kinds };
   }
 
+  function createKindSubject({ names, taxa }: AnimalKind): Subject | null {
+    const taxon = findKindTaxon(taxa);
+    if (!taxon) return null;
+    const subject = createSubject(taxon, taxon.rank === 'species' ? taxon.commonName : names[0]);
+    subject.kinds.add(names[0]);
+    return subject;
+  }
+
   function findKindTaxon(scientificNames: string[]): Taxon | undefined {
     return scientificNames.map(catalog.findTaxon).find((taxon) => taxon !== null);
   }
 
   return {
     fromLabel(label) {
+      // A request has no taxon group, so an unlisted species takes the group of its genus.
+      const taxonGroup = catalog.findTaxon(label.scientificName.split(' ')[0] ?? '')?.taxonGroup ?? 'other';
       const taxon =
         catalog.findTaxon(label.scientificName) ??
         catalog.findTaxon(label.commonName) ??
-        catalog.resolveLabel({ ...label, taxonGroup: 'other' });
+        catalog.resolveLabel({ ...label, taxonGroup });
       const [, name = label.commonName, breed] = /^(.+?) \((.+)\)$/.exec(label.commonName) ?? [];
       return createSubject(taxon, name, breed);
     },
     fromTaxon: (taxon) => createSubject(taxon, taxon.commonName),
-    fromKind({ names, taxa }) {
-      const taxon = findKindTaxon(taxa);
-      if (!taxon) return null;
-      const subject = createSubject(taxon, taxon.rank === 'species' ? taxon.commonName : names[0]);
-      subject.kinds.add(names[0]);
-      return subject;
+    fromKind(kind) {
+      // The caution of a wide group takes a pass over all its species.
+      if (!kindSubjects.has(kind)) kindSubjects.set(kind, createKindSubject(kind));
+      return kindSubjects.get(kind) ?? null;
     },
   };
 }

@@ -25,7 +25,8 @@ export const CONTENT_TOPICS = [
 ] as const satisfies ContentTopic[];
 
 const contentTopicsSchema = z.array(z.enum(CONTENT_TOPICS));
-const patternSchema = z.string().transform((source) => new RegExp(source, 'i'));
+/** A pattern matches from the start of a word, so that "sting" misses "nesting". */
+const patternSchema = z.string().transform((source) => new RegExp(`\\b(?:${source})`, 'i'));
 
 /** How to answer one kind of question about a species. */
 export const topicPlanSchema = z.strictObject({
@@ -37,7 +38,7 @@ export const topicPlanSchema = z.strictObject({
   combinesSources: z.boolean().optional(),
   /** A sentence answers only if it matches. */
   cue: patternSchema.optional(),
-  /** Matching sentences are preferred. */
+  /** Matching sentences are preferred, and a supplement must match. */
   rankingCue: patternSchema.optional(),
   /** A sentence answers only if it shares a keyword with the question. */
   needsKeyword: z.boolean().optional(),
@@ -52,8 +53,12 @@ export const topicPlanSchema = z.strictObject({
   /** The first related text follows a note that stands alone. */
   addsRelatedText: z.boolean().optional(),
   lead: z.string().optional(),
-  /** Opens the answer for a species that has no caution. `{name}` stands for the species. */
-  leadWithoutCaution: z.string().optional(),
+  /** Opens the answer when no sentence answers. `{name}` stands for the species. */
+  leadWithoutFacts: z.string().optional(),
+  /** The species' caution, where it has one, replaces the retrieved sentences. */
+  warns: z.boolean().optional(),
+  /** The species' own first sentence on this topic rounds the answer off. */
+  supplement: z.enum(CONTENT_TOPICS).optional(),
   advice: z.string().optional(),
   /** Ids of general answers that replace the plan for the kinds that they cover. */
   redirects: z.array(z.string()).default([]),
@@ -61,10 +66,11 @@ export const topicPlanSchema = z.strictObject({
   verdicts: z
     .array(z.strictObject({ question: patternSchema, yes: patternSchema, no: patternSchema }))
     .default([]),
-  /** The intent that a bare "where?", "when?", "how many?", "how long?" or "why?" continues with. */
-  followUps: z
-    .partialRecord(z.enum(['where', 'when', 'count', 'duration', 'reason']), z.string())
-    .default({}),
+  /**
+   * The intent that a short follow-up continues with. A key is `where`, `when`, `count`, `duration` or `reason`,
+   * or the intent that an elliptical question such as "and in winter?" would have on its own.
+   */
+  followUps: z.record(z.string(), z.string()).default({}),
   variesByBreed: z.boolean().optional(),
 });
 

@@ -5,7 +5,7 @@ import { answerComparison } from './comparisonAnswer';
 import { answerDietType, answerFoodQuestion } from './dietAnswers';
 import { answerMeasurement } from './measurements';
 import { answerUnknownQuestion, answerWithMore } from './openAnswers';
-import { joinParts, wasSaid, getBestText } from './sentences';
+import { getBestText, joinParts, presentSentences, wasSaid } from './sentences';
 import { answerClassification, answerScientificName } from './taxonomyAnswers';
 import { answerTopic } from './topicAnswer';
 
@@ -22,12 +22,22 @@ const VALUE_ANSWERS: Partial<Record<string, (turn: Turn, context: AnswerContext)
   comparison: answerComparison,
 };
 
+const PERMISSION_QUESTION = /\b(safe|is it (ok|alright|fine)|(can|could|may|should) (i|we|my))\b/;
+
 /** Asking for a fun fact twice asks for another one. */
 function repeatsHighlight({ intent, subject }: Turn, context: AnswerContext): boolean {
   return (
     intent === 'highlight' &&
     getBestText(subject, ['highlight'], context).some((fact) => wasSaid(fact, context))
   );
+}
+
+/** Whatever its intent, a question such as "is it ok to swim here?" about a dangerous animal gets the caution. */
+function findMissingCaution({ intent, subject, words }: Turn, context: AnswerContext): string | null {
+  const plan = context.content.topics.get(intent);
+  const isCovered = plan ? plan.warns === true || plan.advice !== undefined : intent !== 'unknown';
+  if (isCovered || !subject.kinds.has('dangerous') || !PERMISSION_QUESTION.test(words.join(' '))) return null;
+  return presentSentences(getBestText(subject, ['caution'], context), subject, context);
 }
 
 /** Returns the answer to `turn`, with its measurements still as tokens. */
@@ -46,5 +56,5 @@ export function composeAnswer(turn: Turn, context: AnswerContext): string {
     (plan ? answerTopic(plan, turn, context) : answerUnknownQuestion(turn, context));
   const breedCaveat =
     plan?.variesByBreed && subject.breed && `That covers all breeds, and the ${subject.breed} may differ.`;
-  return joinParts(answer, breedCaveat);
+  return joinParts(findMissingCaution(turn, context), answer, breedCaveat);
 }

@@ -22,7 +22,7 @@ export function answerFoodQuestion({ words, subject }: Turn, context: AnswerCont
   const diet = presentSentences(sentences, subject, context);
   const dietText = sentences.map(({ text }) => text).join(' ');
   if (!context.extractKeywords(dietText).has(keyword))
-    return `${diet} My notes do not list ${food} as one of its foods.`;
+    return `${diet} My notes do not mention the food that you asked about.`;
   // A synonym or a negated sentence is related to the question, but does not settle it.
   const isListed =
     dietText.toLowerCase().split(/\W+/).map(stemmer).includes(stemmer(food)) && !NEGATION.test(dietText);

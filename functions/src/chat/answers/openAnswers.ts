@@ -2,7 +2,7 @@ import type { Turn } from '@fernlark/functions/src/chat/conversation';
 import { getNounPhrase } from '@fernlark/functions/src/chat/subject';
 import { CONTENT_TOPICS } from '@fernlark/functions/src/chat/topicPlan';
 import type { AnswerContext } from './answerContext';
-import { countKeywords, getQuestionKeywords } from './sentenceRetrieval';
+import { findKeywordMatch } from './sentenceRetrieval';
 import {
   getBestText,
   joinParts,
@@ -18,10 +18,8 @@ export function answerWithMore({ intent, subject }: Turn, context: AnswerContext
   const mainTopics = plan?.sources.slice(0, 1) ?? [];
   const nearTopics = [...mainTopics, ...(plan?.related ?? [])];
   const sentence = [
-    // A generated sentence restates the written one, and the size has been given in other words.
-    ...listSentences(subject, mainTopics, context).filter(
-      ({ layer, group, topic }) => (layer === 'profile' || group?.rank === 'family') && topic !== 'size',
-    ),
+    // A generated sentence would restate the written one, or a size that has been given in other words.
+    ...listSentences(subject, mainTopics, context).filter(({ layer }) => layer === 'profile'),
     ...[...nearTopics, ...CONTENT_TOPICS]
       .filter((topic) => !mainTopics.includes(topic))
       .flatMap((topic) => getBestText(subject, [topic], context)),
@@ -38,15 +36,12 @@ export function answerWithMore({ intent, subject }: Turn, context: AnswerContext
 
 /** Answers a question that fits no intent, offering a sentence that shares most of its keywords. */
 export function answerUnknownQuestion(turn: Turn, context: AnswerContext): string {
-  const keywords = getQuestionKeywords(turn, context);
-  const [best] = listSentences(turn.subject, CONTENT_TOPICS, context)
-    .filter(({ group }) => !group)
-    .map((sentence) => ({ sentence, matchCount: countKeywords(sentence, keywords, context) }))
-    .filter(({ matchCount }) => matchCount > 0 && matchCount >= keywords.length / 2)
-    .sort((first, second) => second.matchCount - first.matchCount);
+  const match = findKeywordMatch(turn, context);
+  if (match?.hasEveryKeyword && match.matchCount > 1)
+    return presentSentences([match.sentence], turn.subject, context);
 
   const name = getNounPhrase(turn.subject);
-  return best
-    ? `I am not sure about that, but this note on ${name} may help: ${quoteSentences([best.sentence], turn.subject)}`
+  return match
+    ? `I am not sure about that, but this note on ${name} may help: ${quoteSentences([match.sentence], turn.subject)}`
     : `I am not sure about that one. Try asking it another way, or ask me about the looks, voice, diet, habitat, breeding or migration of ${name}.`;
 }

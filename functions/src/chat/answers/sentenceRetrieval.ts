@@ -1,19 +1,58 @@
 import type { Turn } from '@fernlark/functions/src/chat/conversation';
-import type { TopicPlan } from '@fernlark/functions/src/chat/topicPlan';
+import { CONTENT_TOPICS, type TopicPlan } from '@fernlark/functions/src/chat/topicPlan';
 import type { AnswerContext } from './answerContext';
 import { getBestText, listSentences, selectSameText, type Sentence } from './sentences';
 
+/** A caution repeats the safety text, and is slow to derive for a wide group. */
+const KEYWORD_TOPICS = CONTENT_TOPICS.filter((topic) => topic !== 'caution');
 const MAX_SENTENCE_COUNT = 2;
+/** One shared word is too often a coincidence to outweigh the intent. */
+const MIN_OVERRIDE_MATCH_COUNT = 2;
+
+interface KeywordMatch {
+  sentence: Sentence;
+  matchCount: number;
+  hasEveryKeyword: boolean;
+}
 
 /** Returns the question's keywords, without the words that name its subject. */
-export function getQuestionKeywords({ words, subject }: Turn, { extractKeywords }: AnswerContext): string[] {
-  const nameKeywords = extractKeywords(`${subject.name} ${[...subject.kinds].join(' ')}`);
+function getQuestionKeywords({ words, subject }: Turn, { extractKeywords }: AnswerContext): string[] {
+  const nameKeywords = extractKeywords([subject.name.split(' ').at(-1), ...subject.kinds].join(' '));
   return [...extractKeywords(words.join(' '))].filter((keyword) => !nameKeywords.has(keyword));
 }
 
-export function countKeywords(sentence: Sentence, keywords: string[], context: AnswerContext): number {
+function countKeywords(sentence: Sentence, keywords: string[], context: AnswerContext): number {
   const sentenceKeywords = context.extractKeywords(sentence.text);
   return keywords.filter((keyword) => sentenceKeywords.has(keyword)).length;
+}
+
+/** Returns the species' own sentence that has the most of the question's keywords, if it has at least half. */
+export function findKeywordMatch(turn: Turn, context: AnswerContext): KeywordMatch | undefined {
+  const keywords = getQuestionKeywords(turn, context);
+  return listSentences(turn.subject, KEYWORD_TOPICS, context)
+    .filter(({ group }) => !group)
+    .map((sentence) => ({ sentence, matchCount: countKeywords(sentence, keywords, context) }))
+    .filter(({ matchCount }) => matchCount > 0 && matchCount >= keywords.length / 2)
+    .map((match) => ({ ...match, hasEveryKeyword: match.matchCount === keywords.length }))
+    .sort((first, second) => second.matchCount - first.matchCount)[0];
+}
+
+/** Returns a sentence from any topic that fits the question's wording clearly better than `sentences` do. */
+export function findBetterSentence(
+  sentences: Sentence[],
+  turn: Turn,
+  context: AnswerContext,
+): Sentence | undefined {
+  const match = findKeywordMatch(turn, context);
+  const keywords = getQuestionKeywords(turn, context);
+  const currentCount = Math.max(
+    0,
+    ...sentences.map((sentence) => countKeywords(sentence, keywords, context)),
+  );
+  const isBetter =
+    match?.sentence.layer === 'profile' &&
+    match.matchCount >= Math.max(MIN_OVERRIDE_MATCH_COUNT, currentCount + 1);
+  return isBetter ? match.sentence : undefined;
 }
 
 /** Returns the best sentence, and with it the next best of the same text, in their written order. */
@@ -59,10 +98,13 @@ export function retrieveSentences(
     : listSentences(turn.subject, plan.sources, context);
   const selectSentences = (candidates: Sentence[]) =>
     plan.combinesSources ? candidates : selectBestSentences(candidates, plan, turn, context);
-  // A chance match in the text about a whole class or order says little about one species.
-  const isRelevantGroup = ({ group }: Sentence) =>
-    group !== null &&
-    (group.rank === 'family' || turn.subject.taxon.rank !== 'species' || !(plan.cue ?? plan.needsKeyword));
+  // A cue that matches the text about a whole order, or on a side topic, is usually a coincidence.
+  const isFiltered = plan.cue !== undefined || plan.needsKeyword === true;
+  const isRelevantGroup = ({ group, topic }: Sentence) => {
+    if (!group) return false;
+    const isClose = group.rank === 'family' || turn.subject.taxon.rank !== 'species';
+    return !isFiltered || topic === 'caution' || (isClose && topic === plan.sources[0]);
+  };
   return {
     own: selectSentences(sentences.filter(({ group }) => !group)),
     group: selectSentences(sentences.filter(isRelevantGroup)),

@@ -1,6 +1,7 @@
 import { formatMeasurements, unitsSchema } from '@fernlark/contract';
 import { getNounPhrase, type Subject } from '@fernlark/functions/src/chat/subject';
 import type { ContentTopic, TopicText } from '@fernlark/functions/src/species/taxon';
+import pluralize from 'pluralize';
 import type { AnswerContext } from './answerContext';
 
 /** One sentence of the species content. */
@@ -60,8 +61,11 @@ export function nameSubject(text: string, subject: Subject, context: AnswerConte
   const name = capitalize(getNounPhrase(subject));
   if (text.startsWith('It ') && !DUMMY_SUBJECT.test(text)) return name + text.slice('It'.length);
   if (text.startsWith('Its ')) return `${name}’s${text.slice('Its'.length)}`;
+  if (text.startsWith('Adults ')) return `Adult ${pluralize(subject.name)}${text.slice('Adults'.length)}`;
   if (text.includes(' rates it ')) return text.replace(' rates it ', ` rates ${getNounPhrase(subject)} `);
-  return isOwn || text.includes(subject.name) ? text : `${subject.name}: ${text}`;
+  return isOwn || text.toLowerCase().includes(subject.name.toLowerCase())
+    ? text
+    : `About ${getNounPhrase(subject)}: ${text}`;
 }
 
 /** Says that `sentences` describe a wider group than `subject`, or returns null when they do not. */

@@ -3,8 +3,17 @@ import { fillName, getNounPhrase, type Subject } from '@fernlark/functions/src/c
 import type { TopicPlan } from '@fernlark/functions/src/chat/topicPlan';
 import { isYesNoQuestion } from '@fernlark/functions/src/chat/understanding/questionText';
 import type { AnswerContext } from './answerContext';
-import { retrieveSentences } from './sentenceRetrieval';
-import { getBestText, joinParts, presentSentences, quoteSentences, wasSaid } from './sentences';
+import { findBetterSentence, findKeywordMatch, retrieveSentences } from './sentenceRetrieval';
+import {
+  getBestText,
+  joinParts,
+  presentSentences,
+  quoteSentences,
+  wasSaid,
+  type Sentence,
+} from './sentences';
+
+const REASON = /\b(to|for|because|so that|helps?|helping|warns?)\b/;
 
 function findNote({ notes }: TopicPlan, { kinds }: Subject): string | undefined {
   return Object.entries(notes).find(([kind]) => kinds.has(kind) || kind === 'animal')?.[1];
@@ -27,10 +36,15 @@ function getVerdict({ verdicts }: TopicPlan, words: string[], answer: string): s
 }
 
 /** Admits that the fact is not known, and offers the nearest one that is. */
-export function answerUnknownFact(plan: TopicPlan, subject: Subject, context: AnswerContext): string {
+function answerUnknownFact(plan: TopicPlan, turn: Turn, context: AnswerContext): string {
+  const { subject } = turn;
+  const match = findKeywordMatch(turn, context);
+  if (match?.hasEveryKeyword && match.sentence.layer === 'profile') {
+    return `This is the closest note that I have: ${quoteSentences([match.sentence], subject)}`;
+  }
   const offeredTopics = plan.related.length > 0 ? plan.related : plan.sources;
   const offer = getBestText(subject, offeredTopics, context).filter(
-    (sentence) => !wasSaid(sentence, context),
+    (sentence) => (sentence.group?.rank ?? 'family') === 'family' && !wasSaid(sentence, context),
   );
   return joinParts(
     `I have no notes on ${plan.label} for ${getNounPhrase(subject)}.`,
@@ -38,34 +52,65 @@ export function answerUnknownFact(plan: TopicPlan, subject: Subject, context: An
   );
 }
 
-/** Answers from the species' own content, or else from a note on its kind, or else from its family's content. */
+/** Returns a sentence to add: the plan's supplement, or a related one when the answer only repeats itself. */
+function findAddition(
+  plan: TopicPlan,
+  sentences: Sentence[],
+  subject: Subject,
+  context: AnswerContext,
+): Sentence[] {
+  const isRepeat = sentences.length > 0 && sentences.every((sentence) => wasSaid(sentence, context));
+  const topics = plan.supplement ? [plan.supplement] : isRepeat ? plan.related : [];
+  const addition = getBestText(subject, topics, context).find(
+    ({ text }) => !plan.supplement || (plan.rankingCue?.test(text) ?? true),
+  );
+  if (!addition || addition.group || sentences.length > 1 || wasSaid(addition, context)) return [];
+  // "It is active at night" adds nothing to "It hunts at night".
+  const usedKeywords = context.extractKeywords(sentences[0]?.text ?? '');
+  const overlaps = [...context.extractKeywords(addition.text)].some((keyword) => usedKeywords.has(keyword));
+  return overlaps && addition.layer === 'traits' ? [] : [addition];
+}
+
+/** Prefers the species' own content, then a note on its kind, then the content of its wider groups. */
+function selectFacts(
+  plan: TopicPlan,
+  turn: Turn,
+  context: AnswerContext,
+): { note?: string; sentences: Sentence[] } {
+  const { subject } = turn;
+  const note = findNote(plan, subject);
+  const caution = plan.warns ? getBestText(subject, ['caution'], context) : [];
+  const { own, group } = retrieveSentences(plan, turn, context);
+  const betterSentence = plan.advice || plan.addsNote ? undefined : findBetterSentence(own, turn, context);
+  const sentences =
+    caution.length > 0 ? caution : betterSentence ? [betterSentence, ...own.slice(0, 1)] : own;
+  if (sentences.length > 0) return { note: plan.addsNote ? note : undefined, sentences };
+  if (!note) return { sentences: group };
+  return {
+    note,
+    sentences: plan.addsRelatedText ? getBestText(subject, plan.related, context).slice(0, 1) : [],
+  };
+}
+
 export function answerTopic(plan: TopicPlan, turn: Turn, context: AnswerContext): string {
   const { subject, words } = turn;
   const redirectedAnswer = findRedirectedAnswer(plan, subject, context);
   if (redirectedAnswer) return redirectedAnswer;
 
-  const { own, group } = retrieveSentences(plan, turn, context);
-  const note = own.length === 0 || plan.addsNote ? findNote(plan, subject) : undefined;
-  const isNoteAlone = note !== undefined && own.length === 0;
-  const relatedText = plan.addsRelatedText ? getBestText(subject, plan.related, context).slice(0, 1) : [];
-  const sentences = own.length > 0 ? own : isNoteAlone ? relatedText : group;
-
-  const isUnwarned = !subject.kinds.has('dangerous') && (!plan.cue || sentences.length === 0);
-  const lead =
-    plan.lead ?? (isUnwarned && plan.leadWithoutCaution && fillName(plan.leadWithoutCaution, subject));
+  const { note, sentences } = selectFacts(plan, turn, context);
   if (sentences.length === 0 && !note && !plan.advice) {
-    return joinParts(lead, answerUnknownFact(plan, subject, context));
+    return joinParts(plan.lead, answerUnknownFact(plan, turn, context));
   }
-
+  const lead = plan.lead ?? (sentences.length === 0 ? plan.leadWithoutFacts : undefined);
   const facts = quoteSentences(sentences, subject);
-  const lacksReason =
-    plan.cannotExplain && words.includes('why') && !/\b(to|for|because|so that|helps?|helping)\b/.test(facts);
+  const lacksReason = plan.cannotExplain && words.includes('why') && !REASON.test(facts);
+  const allSentences = [...sentences, ...findAddition(plan, sentences, subject, context)];
   return joinParts(
-    own.length > 0 && getVerdict(plan, words, facts),
-    lead,
+    sentences[0]?.group === null && getVerdict(plan, words, facts),
+    lead && fillName(lead, subject),
     lacksReason && 'I do not have the reason, but here is what I know.',
     note,
-    lead ? facts : presentSentences(sentences, subject, context),
+    presentSentences(allSentences, subject, context),
     plan.advice,
   );
 }

@@ -1,24 +1,26 @@
-import type { AnimalKind } from '@fernlark/functions/src/chat/chatContent';
+import type { ChatContent } from '@fernlark/functions/src/chat/chatContent';
 import type { Subject, SubjectFactory } from '@fernlark/functions/src/chat/subject';
 import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
-import type { Taxon } from '@fernlark/functions/src/species/taxon';
 import pluralize from 'pluralize';
 import { indexAnimalKinds, isAmbiguousName } from './lexicalFeatures';
 import { splitWords } from './questionText';
 import { listEnglishWords } from './spellingCorrector';
+import { createCasualNameFinder } from './taxonNames';
 
 /** An animal's name in a question. */
 export interface Mention {
-  /** The index of its first word in `MentionScan.words`. */
+  /** The index of its word in `MentionScan.words`. */
   wordIndex: number;
   /** The conversation's own species is the same object as `ownSubject`. Null if the catalog lacks the animal. */
   subject: Subject | null;
   kindId: string | null;
   isPlural: boolean;
+  /** True for a word such as "tadpoles", which no pronoun can replace. */
+  isYoung?: boolean;
 }
 
 export interface MentionScan {
-  /** The question with each species name reduced to a word that the classifier knows. */
+  /** The question with each animal's name reduced to one word that the classifier knows. */
   words: string[];
   mentions: Mention[];
 }
@@ -26,47 +28,43 @@ export interface MentionScan {
 export type MentionScanner = (words: string[], ownSubject: Subject) => MentionScan;
 
 const MAX_NAME_WORD_COUNT = 4;
-/** A word this common, such as "chat" or "rail", is not read as a species name on its own. */
-const COMMON_WORD_LEVEL = 35;
-/** In the plural these mean the whole group, even when the conversation's species belongs to it. */
+/** A word this common, such as "chat" or "monitor", is not read as a species name on its own. */
+const COMMON_WORD_LEVEL = 20;
+/** "Birds" or "a bird" means the whole group, even when the conversation's species belongs to it. */
 const WIDE_KINDS = new Set(['bird', 'mammal', 'amphibian', 'reptile', 'fish', 'insect', 'animal']);
-const DEMONSTRATIVES = new Set(['this', 'that', 'these', 'those']);
 
 interface ScannerDependencies {
   catalog: SpeciesCatalog;
+  content: ChatContent;
   subjects: SubjectFactory;
-  animalKinds: AnimalKind[];
-  vocabulary: string[];
+  vocabulary: Set<string>;
 }
 
-export function createMentionScanner(dependencies: ScannerDependencies): MentionScanner {
-  const { catalog, subjects, animalKinds, vocabulary } = dependencies;
-  const kindsByName = indexAnimalKinds(animalKinds);
-  const commonWords = new Set([...vocabulary, ...listEnglishWords(COMMON_WORD_LEVEL)]);
+function isOwnName(names: string[], { name, breed }: Subject): boolean {
+  return [name, breed ?? ''].some((ownName) =>
+    names.some((form) => ` ${splitWords(ownName).join(' ')}`.endsWith(` ${form}`)),
+  );
+}
 
-  /** Many genera share a name such as "Warbler", so a name that no species has stands for the family. */
-  function findNamedTaxon(name: string): Taxon | null {
-    const taxon = catalog.findTaxon(name);
-    if (!taxon) return null;
-    // The catalog ignores spaces, so that "an as" would find the genus Anas.
-    if (
-      splitWords(taxon.scientificName).length === 1 &&
-      splitWords(taxon.commonName).length < name.split(' ').length
-    ) {
-      return null;
-    }
-    if (taxon.rank === 'species') return taxon;
-    const namesake = name.includes(' ') ? findCommonestNamesake(taxon, name) : undefined;
-    return namesake ?? (taxon.rank === 'genus' ? (taxon.lineage[0] ?? taxon) : taxon);
-  }
+function isOwnKind(kindId: string, isPlural: boolean, previousWord: string, ownSubject: Subject): boolean {
+  const isGeneric = isPlural
+    ? !['these', 'those'].includes(previousWord)
+    : ['a', 'an'].includes(previousWord);
+  return ownSubject.kinds.has(kindId) && !(WIDE_KINDS.has(kindId) && isGeneric);
+}
 
-  /** "Barn owl" is a family's name, but people mean a species such as the Western Barn Owl. */
-  function findCommonestNamesake(group: Taxon, name: string): Taxon | undefined {
-    return catalog.taxa
-      .filter((taxon) => taxon.rank === 'species' && taxon.lineage[0] === group)
-      .filter((taxon) => splitWords(taxon.commonName).join(' ').endsWith(name))
-      .sort((first, second) => second.commonness - first.commonness)[0];
-  }
+export function createMentionScanner({
+  catalog,
+  content,
+  subjects,
+  vocabulary,
+}: ScannerDependencies): MentionScanner {
+  const kindsByName = indexAnimalKinds(content.animalKinds);
+  const findTaxon = createCasualNameFinder(catalog);
+  const commonWords = new Set([
+    ...listEnglishWords(COMMON_WORD_LEVEL),
+    ...Object.values(content.lexicon.wordClasses).flat(),
+  ]);
 
   function matchName(
     phrase: string,
@@ -75,26 +73,28 @@ export function createMentionScanner(dependencies: ScannerDependencies): Mention
   ): Omit<Mention, 'wordIndex'> | null {
     if (isAmbiguousName(phrase, previousWord)) return null;
     const name = pluralize.singular(phrase);
-    const kind = kindsByName.get(phrase);
-    const kindId = kind?.names[0] ?? null;
-    const match = { kindId, isPlural: name !== phrase };
-    if (!kind && commonWords.has(phrase)) return null;
+    const parentKinds = content.animalKinds.filter(({ youngNames }) => youngNames.includes(name));
+    const parentKind = parentKinds.find(({ names }) => ownSubject.kinds.has(names[0])) ?? parentKinds[0];
+    const kind = parentKind ?? kindsByName.get(phrase) ?? kindsByName.get(phrase.replace(' ', ''));
+    const match = {
+      kindId: kind?.names[0] ?? null,
+      isPlural: name !== phrase,
+      isYoung: parentKind !== undefined,
+    };
+    if (!kind && (commonWords.has(phrase) || commonWords.has(name))) return null;
 
-    const isOwnName = [ownSubject.name, ownSubject.breed ?? ''].some((ownName) =>
-      [name, phrase].some((form) => ` ${splitWords(ownName).join(' ')}`.endsWith(` ${form}`)),
-    );
-    const isOwnKind =
-      kindId !== null &&
-      ownSubject.kinds.has(kindId) &&
-      (!WIDE_KINDS.has(kindId) ||
-        DEMONSTRATIVES.has(previousWord) ||
-        (previousWord === 'the' && !match.isPlural));
-    if (isOwnName || isOwnKind) return { ...match, subject: ownSubject };
-    if (kind) return { ...match, subject: subjects.fromKind(kind) };
-
-    const taxon = findNamedTaxon(name) ?? findNamedTaxon(phrase);
-    if (!taxon) return null;
-    return { ...match, subject: taxon === ownSubject.taxon ? ownSubject : subjects.fromTaxon(taxon) };
+    // "Black bear" is a name of the kind "bear", but it does not mean a Brown Bear.
+    const isKindName = kind !== undefined && !phrase.includes(' ');
+    if (
+      isOwnName([name, phrase], ownSubject) ||
+      (isKindName && isOwnKind(kind.names[0], match.isPlural, previousWord, ownSubject))
+    ) {
+      return { ...match, subject: ownSubject };
+    }
+    const taxon = kind ? null : (findTaxon(name) ?? findTaxon(phrase));
+    const subject = kind ? subjects.fromKind(kind) : taxon && subjects.fromTaxon(taxon);
+    if (!kind && !subject) return null;
+    return { ...match, subject: subject?.taxon === ownSubject.taxon ? ownSubject : subject };
   }
 
   function findLongestName(words: string[], startIndex: number, ownSubject: Subject) {
@@ -106,21 +106,21 @@ export function createMentionScanner(dependencies: ScannerDependencies): Mention
     return null;
   }
 
+  /** Drops the adjectives, so that "Song Sparrow" does not read as a question about song. */
+  function reduceName(nameWords: string[], { kindId, isPlural }: Omit<Mention, 'wordIndex'>): string {
+    const headNoun = nameWords.at(-1) ?? '';
+    if (nameWords.length === 1 && (kindId !== null || vocabulary.has(headNoun))) return headNoun;
+    const noun = kindId ?? kindsByName.get(headNoun)?.names[0] ?? 'animal';
+    return isPlural ? pluralize(noun) : noun;
+  }
+
   return (questionWords, ownSubject) => {
     const scan: MentionScan = { words: [], mentions: [] };
     for (let index = 0; index < questionWords.length;) {
       const found = findLongestName(questionWords, index, ownSubject);
-      if (!found) {
-        scan.words.push(questionWords[index++] ?? '');
-        continue;
-      }
-      const { match, nameWords } = found;
-      // Only the head noun stays, so that "Song Sparrow" does not read as a question about song.
-      const headNoun = nameWords.at(-1) ?? '';
-      const genericNoun = match.isPlural ? 'animals' : 'animal';
-      scan.mentions.push({ ...match, wordIndex: scan.words.length });
-      scan.words.push(...(match.kindId ? nameWords : [kindsByName.has(headNoun) ? headNoun : genericNoun]));
-      index += nameWords.length;
+      if (found) scan.mentions.push({ ...found.match, wordIndex: scan.words.length });
+      scan.words.push(found ? reduceName(found.nameWords, found.match) : (questionWords[index] ?? ''));
+      index += found?.nameWords.length ?? 1;
     }
     return scan;
   };

@@ -1,18 +1,35 @@
 import type { ChatContent } from '@fernlark/functions/src/chat/chatContent';
 import type { Subject } from '@fernlark/functions/src/chat/subject';
+import pluralize from 'pluralize';
 import type { MentionScan } from './animalMentions';
+import { findPronounIndex } from './pronouns';
 
 export interface IntentChoice {
   intent: string;
   confidence: number;
 }
 
+interface ChoiceContext {
+  ownSubject: Subject;
+  content: ChatContent;
+  /** The words of the on-topic examples. Any other word is foreign. */
+  wildlifeWords: Set<string>;
+}
+
+const UNKNOWN_CHOICE: IntentChoice = { intent: 'unknown', confidence: 0 };
+const LIKELY_CHOICE_COUNT = 3;
+const REFUSAL_ODDS_FACTOR = 5;
+const OTHER_KIND_FACTOR = 0.3;
+/** "And a fox?" is too short for the classifier, which sees little but the name. */
+const BARE_NAME_FOLLOW_UP = /^(and|(and )?(what|how) about) (an? |the )?\w+$/;
+const SUBJECT_NOUN = /\b(?:do|does|is|are|can) (?:an? )?(\w+)/;
+
 /** Below this probability the reply admits that the question was not understood. */
 const MIN_CONFIDENCE = 0.3;
 /** A general answer is one fixed text, so a near miss is plainly the answer to another question. */
-const MIN_GENERAL_CONFIDENCE = 0.45;
-/** A question with no animal and no pronoun in it needs more evidence to count as on topic. */
-const MIN_CONFIDENCE_WITHOUT_ANIMAL = 0.45;
+const MIN_GENERAL_CONFIDENCE = 0.4;
+/** A question with a foreign word and no animal needs more evidence to count as on topic. */
+const MIN_CONFIDENCE_WITHOUT_ANIMAL = 0.6;
 /** A missed emergency costs more than needless first-aid advice. */
 const MIN_EMERGENCY_PROBABILITY = 0.3;
 
@@ -27,7 +44,6 @@ const CONTEXT_INTENTS = new Set([
   'unknown',
   'assistant',
 ]);
-export const ANIMAL_PRONOUNS = new Set(['it', 'its', 'they', 'them', 'their', 'these', 'this', 'he', 'she']);
 
 export function isEmergency(intent: string): boolean {
   return EMERGENCY_INTENTS.has(intent);
@@ -42,15 +58,23 @@ function sumProbabilities(choices: IntentChoice[]): number {
   return choices.reduce((sum, { confidence }) => sum + confidence, 0);
 }
 
-/** Drops the general answers about other kinds of animal, and returns the rest by descending probability. */
-function rankApplicableIntents(
+/** Discounts the general answers about other kinds of animal, and sorts by descending probability. */
+function rankIntents(
   probabilities: Map<string, number>,
-  kinds: Set<string>,
-  { generalAnswers }: ChatContent,
+  scan: MentionScan,
+  { ownSubject, content }: ChoiceContext,
 ): IntentChoice[] {
-  const choices = [...probabilities]
-    .filter(([intent]) => generalAnswers.get(intent)?.kinds?.some((kind) => kinds.has(kind)) ?? true)
-    .map(([intent, confidence]) => ({ intent, confidence }));
+  const hasPronoun = scan.words.includes('it') || findPronounIndex(scan.words) >= 0;
+  const kinds = new Set([
+    ...(hasPronoun || scan.mentions.length === 0 ? ownSubject.kinds : []),
+    ...scan.mentions.flatMap(({ subject, kindId }) => [...(subject?.kinds ?? []), kindId ?? 'animal']),
+  ]);
+  // Without any animal, a question such as "what is a syrinx?" can still be about another kind.
+  const otherKindFactor = hasPronoun || scan.mentions.length > 0 ? 0 : OTHER_KIND_FACTOR;
+  const choices = [...probabilities].map(([intent, probability]) => {
+    const applies = content.generalAnswers.get(intent)?.kinds?.some((kind) => kinds.has(kind)) ?? true;
+    return { intent, confidence: applies ? probability : probability * otherKindFactor };
+  });
   const total = sumProbabilities(choices);
   return choices
     .map(({ intent, confidence }) => ({ intent, confidence: confidence / total }))
@@ -63,24 +87,37 @@ function getPooledConfidence(best: IntentChoice, choices: IntentChoice[], { topi
   return sumProbabilities(choices.filter(({ intent }) => getSource(intent) === getSource(best.intent)));
 }
 
+/** True for "how long do axolotls live" when the catalog has no axolotl, so that the find does not stand in. */
+function hasUnknownSubject(words: string[], wildlifeWords: Set<string>): boolean {
+  const noun = SUBJECT_NOUN.exec(words.join(' '))?.[1];
+  return noun !== undefined && ![noun, pluralize.singular(noun)].some((form) => wildlifeWords.has(form));
+}
+
+/** Weights the refusal by evidence that a linear model cannot combine: an animal is named, or a foreign word is. */
+function weightRefusal(
+  probabilities: Map<string, number>,
+  hasAnimal: boolean,
+  hasForeignWord: boolean,
+): Map<string, number> {
+  if (hasAnimal === hasForeignWord) return probabilities;
+  const factor = hasAnimal ? 1 / REFUSAL_ODDS_FACTOR : REFUSAL_ODDS_FACTOR;
+  return new Map(probabilities).set('off_topic', (probabilities.get('off_topic') ?? 0) * factor);
+}
+
 export function chooseIntent(
   probabilities: Map<string, number>,
-  { words, mentions }: MentionScan,
-  ownSubject: Subject,
-  content: ChatContent,
+  scan: MentionScan,
+  context: ChoiceContext,
 ): IntentChoice {
-  const hasPronoun = words.some((word) => ANIMAL_PRONOUNS.has(word));
-  const kinds = new Set([
-    ...(hasPronoun || mentions.length === 0 ? ownSubject.kinds : []),
-    ...mentions.flatMap(({ subject, kindId }) => [...(subject?.kinds ?? []), kindId ?? 'animal']),
-  ]);
-  // Without a named animal, a question such as "what is a syrinx?" can be about any kind.
-  const isUnrestricted = !hasPronoun && mentions.length === 0;
-  const choices = rankApplicableIntents(
-    probabilities,
-    isUnrestricted ? new Set(content.animalKinds.map(({ names }) => names[0])) : kinds,
-    content,
+  const { content, wildlifeWords } = context;
+  if (scan.mentions.some(({ isYoung }) => !isYoung) && BARE_NAME_FOLLOW_UP.test(scan.words.join(' '))) {
+    return { intent: 'same_question', confidence: 1 };
+  }
+  const hasAnimal = scan.mentions.length > 0 || findPronounIndex(scan.words) >= 0;
+  const hasForeignWord = scan.words.some(
+    (word) => !wildlifeWords.has(word) && !wildlifeWords.has(pluralize.singular(word)),
   );
+  const choices = rankIntents(weightRefusal(probabilities, hasAnimal, hasForeignWord), scan, context);
 
   const emergencies = choices.filter(({ intent }) => isEmergency(intent));
   const emergencyProbability = sumProbabilities(emergencies);
@@ -88,12 +125,18 @@ export function chooseIntent(
     return { intent: emergencies[0].intent, confidence: emergencyProbability };
   }
 
-  const [best = { intent: 'unknown', confidence: 0 }] = choices;
-  const confidence = getPooledConfidence(best, choices, content);
-  if (isUnrestricted && confidence < MIN_CONFIDENCE_WITHOUT_ANIMAL) {
-    const isRefusalLikely = choices.slice(0, 3).some(({ intent }) => intent === 'off_topic');
-    if (isRefusalLikely) return { intent: 'off_topic', confidence };
-  }
-  const minConfidence = content.generalAnswers.has(best.intent) ? MIN_GENERAL_CONFIDENCE : MIN_CONFIDENCE;
-  return { intent: confidence >= minConfidence ? best.intent : 'unknown', confidence };
+  const likelyChoices = choices
+    .slice(0, LIKELY_CHOICE_COUNT)
+    .map((choice) => ({ ...choice, confidence: getPooledConfidence(choice, choices, content) }));
+  const best =
+    likelyChoices.find(
+      ({ intent, confidence }) =>
+        confidence >= (content.generalAnswers.has(intent) ? MIN_GENERAL_CONFIDENCE : MIN_CONFIDENCE),
+    ) ?? UNKNOWN_CHOICE;
+  if (hasAnimal || !hasForeignWord) return best;
+  if (best.confidence < MIN_CONFIDENCE_WITHOUT_ANIMAL)
+    return { intent: 'off_topic', confidence: MIN_CONFIDENCE };
+  return content.topics.has(best.intent) && hasUnknownSubject(scan.words, wildlifeWords)
+    ? UNKNOWN_CHOICE
+    : best;
 }

@@ -1,12 +1,15 @@
 import type { AnimalKind, ChatContent } from '@fernlark/functions/src/chat/chatContent';
 import pluralize from 'pluralize';
 import { stemmer } from 'stemmer';
+import { findPronounIndex } from './pronouns';
 
 export type FeatureExtractor = (words: string[]) => string[];
 
 /** Stands for each word outside the training vocabulary. */
 const UNKNOWN_WORD_FEATURE = '@unknown';
 
+/** Longer questions share one length feature. */
+const MAX_DISTINCT_LENGTH = 5;
 const ANIMAL_TOKEN = '@animal';
 const ARTICLES = new Set(['a', 'an', 'the']);
 /** "Do they" and "does it" ask the same thing. */
@@ -69,7 +72,14 @@ export function createFeatureExtractor(
     );
     const tokens = ['^', ...descriptions.map(({ token }) => token), '$'];
     const pairs = tokens.slice(1).map((token, index) => `${tokens[index]} ${token}`);
-    const lengthFeature = `@length${Math.min(descriptions.length, 5)}`;
-    return [...new Set([lengthFeature, ...descriptions.flatMap(({ features }) => features), ...pairs])];
+    const lengthFeature = `@length${Math.min(descriptions.length, MAX_DISTINCT_LENGTH)}`;
+    const hasAnimal = tokens.includes(ANIMAL_TOKEN) || findPronounIndex(words) >= 0;
+    return [
+      ...new Set([
+        hasAnimal ? lengthFeature : `${lengthFeature}@noAnimal`,
+        ...descriptions.flatMap(({ features }) => features),
+        ...pairs,
+      ]),
+    ];
   };
 }

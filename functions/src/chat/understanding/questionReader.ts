@@ -4,19 +4,27 @@ import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCata
 import pluralize from 'pluralize';
 import { createMentionScanner, type MentionScan } from './animalMentions';
 import { chooseIntent, isEmergency, isSelfContained, type IntentChoice } from './intentChoice';
-import { createIntentScorer, type IntentModel } from './intentModel';
-import { createFeatureExtractor } from './lexicalFeatures';
-import { findQuestionClauses, normalizeWords, splitWords } from './questionText';
+import { createIntentClassifier } from './intentClassifier';
+import type { IntentModel } from './intentModel';
+import { findQuestionClauses, MAX_WORD_COUNT, normalizeWords, splitWords } from './questionText';
 import type { SentenceEncoder } from './sentenceEncoder';
 import { createSpellingCorrector } from './spellingCorrector';
 
 /** One question as understood on its own, before the conversation is taken into account. */
 export type Reading = MentionScan & IntentChoice;
 
-/** Returns one reading for each question that `message` asks, and always at least one. */
-export type QuestionReader = (message: string, ownSubject: Subject) => Promise<[Reading, ...Reading[]]>;
+export interface QuestionReader {
+  /** Returns one reading for each question that `message` asks, and always at least one. */
+  readMessage(message: string, ownSubject: Subject): Promise<Reading[]>;
+  /** Much cheaper than `readMessage`, because it does not run the encoder. */
+  namesOtherAnimal(message: string, ownSubject: Subject): boolean;
+}
 
 const MIN_CLAUSE_CONFIDENCE = 0.5;
+/** A clause cut from its story often lacks any animal, which makes it look off topic. */
+const MIN_CLAUSE_REFUSAL_CONFIDENCE = 0.9;
+/** The reading of a message that has no words, such as an emoji. */
+const WORDLESS_READING: Reading = { words: [], mentions: [], intent: 'acknowledgement', confidence: 1 };
 
 interface ReaderDependencies {
   catalog: SpeciesCatalog;
@@ -26,54 +34,82 @@ interface ReaderDependencies {
   encodeSentences: SentenceEncoder;
 }
 
-/** Prefers the clauses of a message to the whole of it, since a story around a question misleads. */
-function selectReadings(whole: Reading, clauses: Reading[]): [Reading, ...Reading[]] {
-  if (isEmergency(whole.intent) && whole.confidence >= MIN_CLAUSE_CONFIDENCE) return [whole];
-  const [first, ...others] = clauses
-    .filter(({ intent, confidence }) => isSelfContained(intent) && confidence >= MIN_CLAUSE_CONFIDENCE)
+/** Keeps the clauses that are clear on their own, once for each intent. An emergency displaces the others. */
+function selectClearClauses(clauses: Reading[]): Reading[] {
+  const clearClauses = clauses
+    .filter(
+      ({ intent, confidence }) =>
+        isSelfContained(intent) &&
+        confidence >= (intent === 'off_topic' ? MIN_CLAUSE_REFUSAL_CONFIDENCE : MIN_CLAUSE_CONFIDENCE),
+    )
     .filter(({ intent }, index, all) => all.findIndex((other) => other.intent === intent) === index);
-  if (!first) return [whole];
-  const isWholeBetter =
-    others.length === 0 &&
-    (first.intent === whole.intent || (isSelfContained(whole.intent) && whole.confidence > first.confidence));
-  const clauseNamesAnimal = first.intent === whole.intent && first.mentions.length > 0;
-  return isWholeBetter && !clauseNamesAnimal ? [whole] : [first, ...others];
+  const emergency = clearClauses.find(({ intent }) => isEmergency(intent));
+  return emergency ? [emergency] : clearClauses;
+}
+
+/** A story can explain its question ("It is limping. What do I do?") or distract from it. */
+function isWholeBetter(whole: Reading, [first, second]: Reading[]): boolean {
+  if (!first || (isEmergency(whole.intent) && whole.confidence >= MIN_CLAUSE_CONFIDENCE)) return true;
+  if (second || isEmergency(first.intent)) return false;
+  if (first.intent === whole.intent) return first.mentions.length === 0;
+  return isSelfContained(whole.intent) && whole.confidence > first.confidence;
+}
+
+/** A word of any common name is never a typo. */
+function listNameWords({ taxa }: SpeciesCatalog): string[] {
+  return taxa.flatMap(({ commonName }) => commonName.toLowerCase().split(/[ -]/));
 }
 
 export function createQuestionReader(dependencies: ReaderDependencies): QuestionReader {
   const { catalog, content, subjects, model, encodeSentences } = dependencies;
-  const vocabulary = model.vocabulary.split(' ');
-  const nameWords = new Set(
-    catalog.taxa.flatMap(({ commonName }) => commonName.toLowerCase().replaceAll("'", '').split(/[ -]/)),
-  );
+  const vocabulary = new Set(model.vocabulary.split(' '));
+  const offTopicWords = new Set(model.offTopicWords.split(' '));
+  const wildlifeWords = new Set([...vocabulary].filter((word) => !offTopicWords.has(word)));
+  const nameWords = new Set(listNameWords(catalog));
   const correctSpelling = createSpellingCorrector(
     vocabulary,
     (word) =>
       nameWords.has(word) || nameWords.has(pluralize.singular(word)) || catalog.findTaxon(word) !== null,
   );
-  const scanMentions = createMentionScanner({ catalog, subjects, vocabulary, ...content });
-  const extractFeatures = createFeatureExtractor(content, vocabulary);
-  const scoreIntents = createIntentScorer(model);
+  const scanMentions = createMentionScanner({ catalog, content, subjects, vocabulary });
+  const classifyScans = createIntentClassifier(model, content, encodeSentences);
 
-  return async (message, ownSubject) => {
-    const messageWordCount = splitWords(message).length;
-    const clauses = findQuestionClauses(message).filter((clause) => {
-      const wordCount = splitWords(clause).length;
-      return wordCount > 0 && wordCount < messageWordCount;
-    });
-    const scans = [message, ...clauses].map((text) =>
-      scanMentions(correctSpelling(normalizeWords(text, content.lexicon)), ownSubject),
-    );
-    const embeddings =
-      messageWordCount > 0 ? await encodeSentences(scans.map(({ words }) => words.join(' '))) : [];
-    const [whole, ...clauseReadings] = scans.flatMap((scan, index) => {
-      const embedding = embeddings[index];
-      if (!embedding) return [];
-      const probabilities = scoreIntents(embedding, extractFeatures(scan.words));
-      return { ...scan, ...chooseIntent(probabilities, scan, ownSubject, content) };
-    });
-    return whole
-      ? selectReadings(whole, clauseReadings)
-      : [{ words: [], mentions: [], intent: 'acknowledgement', confidence: 1 }];
+  function scanText(text: string, ownSubject: Subject): MentionScan {
+    return scanMentions(correctSpelling(normalizeWords(text, content.lexicon)), ownSubject);
+  }
+
+  async function readTexts(texts: string[], ownSubject: Subject): Promise<Reading[]> {
+    const scans = texts.map((text) => scanText(text, ownSubject));
+    const probabilities = await classifyScans(scans);
+    return scans.map((scan, index) => ({
+      ...scan,
+      ...chooseIntent(probabilities[index] ?? new Map<string, number>(), scan, {
+        ownSubject,
+        content,
+        wildlifeWords,
+      }),
+    }));
+  }
+
+  return {
+    async readMessage(message, ownSubject) {
+      const wordCount = splitWords(message).length;
+      if (wordCount === 0) return [WORDLESS_READING];
+      const clauses = findQuestionClauses(message).filter((clause) => splitWords(clause).length < wordCount);
+      if (wordCount > MAX_WORD_COUNT && clauses.length > 0) {
+        const clearClauses = selectClearClauses(await readTexts(clauses, ownSubject));
+        return clearClauses.length > 0 ? clearClauses : readTexts([message], ownSubject);
+      }
+      const [whole = WORDLESS_READING, ...clauseReadings] = await readTexts(
+        [message, ...clauses],
+        ownSubject,
+      );
+      const clearClauses = selectClearClauses(clauseReadings);
+      return isWholeBetter(whole, clearClauses) ? [whole] : clearClauses;
+    },
+    namesOtherAnimal(message, ownSubject) {
+      const { mentions } = scanText(findQuestionClauses(message).at(-1) ?? message, ownSubject);
+      return mentions.some(({ subject }) => subject !== ownSubject);
+    },
   };
 }

@@ -37,17 +37,16 @@ function getSoundKey(word: string): string {
  * from commonest to rarest. English words and words that pass `isName` are never changed.
  */
 export function createSpellingCorrector(
-  vocabulary: string[],
+  vocabulary: Set<string>,
   isName: (word: string) => boolean,
 ): SpellingCorrector {
-  const vocabularySet = new Set(vocabulary);
   const englishWords = new Set(listEnglishWords());
-  const entries = vocabulary.map((word) => ({ word, soundKey: getSoundKey(word) }));
+  const entries = [...vocabulary].map((word) => ({ word, soundKey: getSoundKey(word) }));
 
   function isMisspelt(word: string): boolean {
     const isCorrectable =
       word.length >= MIN_WORD_LENGTH && word.length <= MAX_WORD_LENGTH && !/[^a-z]/.test(word);
-    return isCorrectable && !vocabularySet.has(word) && !englishWords.has(word) && !isName(word);
+    return isCorrectable && !vocabulary.has(word) && !englishWords.has(word) && !isName(word);
   }
 
   function findNearestWord(word: string): string | undefined {
@@ -67,7 +66,7 @@ export function createSpellingCorrector(
   function splitJoinedWords(word: string): string[] | undefined {
     for (let index = 2; index <= word.length - 2; index++) {
       const parts = [word.slice(0, index), word.slice(index)];
-      if (parts.every((part) => vocabularySet.has(part))) return parts;
+      if (parts.every((part) => vocabulary.has(part))) return parts;
     }
     return undefined;
   }
