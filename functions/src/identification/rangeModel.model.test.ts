@@ -23,6 +23,15 @@ test('finds a species under an older scientific name by its common name', async 
   expect(await predictInLondon('Parus caeruleus', 'Eurasian Blue Tit', 2)).toBeGreaterThan(0.5);
 });
 
+test.each([
+  [90, 180],
+  [-90, -180],
+])('gives a valid score at the end of the coordinate range, %i, %i', async (latitude, longitude) => {
+  const label = { scientificName: 'Apus apus', commonName: 'Common Swift', taxonGroup: 'bird' } as const;
+  const [occurrence] = await rangeModel.predictOccurrences([label], { latitude, longitude, week: 2 });
+  expect(occurrence).toBeLessThan(0.1);
+});
+
 test('returns null for a label that it does not cover', async () => {
   expect(await predictInLondon('Accipitridae', 'Hawk', 2)).toBeNull();
 });

@@ -4,12 +4,24 @@ import { createOnnxSession, importOnnxRuntime, resolveModelFile } from '@fernlar
 import type { Label } from './label';
 
 export interface RangeModel {
-  /** Returns, for each label, its occurrence score from 0 to 1, or null if the model does not cover it. */
+  /** Returns, for each label, its highest occurrence score near the position, from 0 to 1, or null if not covered. */
   predictOccurrences: (labels: Label[], rangeHint: RangeHint) => Promise<(number | null)[]>;
 }
 
 const MODEL_FILE = 'geomodel_int8.onnx';
 const LABEL_FILE = 'geomodel_labels.txt';
+
+/**
+ * The position and four around it, as offsets in degrees of latitude and longitude. A hint is rounded to half a
+ * degree, and the model's range borders are sharper than real ones.
+ */
+const POSITION_OFFSETS = [
+  [0, 0],
+  [0.5, 0.5],
+  [0.5, -0.5],
+  [-0.5, 0.5],
+  [-0.5, -0.5],
+] as const;
 
 /** Each line holds an id, a scientific name and a common name, separated by tabs, in output order. */
 async function readOutputIndexByName(modelDirectory: string): Promise<Map<string, number>> {
@@ -28,14 +40,17 @@ export async function loadRangeModel(modelDirectory: string): Promise<RangeModel
 
   return {
     async predictOccurrences(labels, { latitude, longitude, week }) {
-      const input = new Tensor('float32', [latitude, longitude, week], [1, 3]);
+      const rows = POSITION_OFFSETS.map(([north, east]) => [latitude + north, longitude + east, week]);
+      const input = new Tensor('float32', rows.flat(), [rows.length, 3]);
       const { probabilities } = await session.run({ input });
       const occurrences = probabilities?.data as Float32Array;
+      const outputCount = occurrences.length / rows.length;
       return labels.map(({ scientificName, commonName }) => {
         // The photo models follow other taxonomies, where a moved species keeps its common name.
         const index =
           indexByName.get(scientificName.toLowerCase()) ?? indexByName.get(commonName.toLowerCase());
-        return index === undefined ? null : (occurrences[index] ?? null);
+        if (index === undefined) return null;
+        return Math.max(...rows.map((_, row) => occurrences[row * outputCount + index] ?? 0));
       });
     },
   };

@@ -23,7 +23,7 @@ const MAX_RELEVANT_LABEL_COUNT = 50;
 
 /** Strong matches come first, by their own score, so that the range prior cannot push one off the list. */
 function getSelectionPriority({ score, confidence }: WithRangePrior<ScoredLabel>): number {
-  return score >= LOW_CONFIDENCE ? score : confidence;
+  return score >= LOW_CONFIDENCE ? 1 + score : confidence;
 }
 
 /**
