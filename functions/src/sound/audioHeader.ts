@@ -4,6 +4,7 @@ export interface AudioHeader {
   durationSec: number;
   sampleRate: number;
   channelCount: number;
+  isWebm: boolean;
 }
 
 /** Reads the container without decoding audio. Throws if `audio` is not a readable audio file. */
@@ -21,6 +22,7 @@ export async function readAudioHeader(audio: Buffer): Promise<AudioHeader> {
       durationSec: endSec - Math.max(0, await track.getFirstTimestamp()),
       sampleRate: await track.getSampleRate(),
       channelCount: await track.getNumberOfChannels(),
+      isWebm: (await input.getFormat()) === WEBM,
     };
   } finally {
     input.dispose();

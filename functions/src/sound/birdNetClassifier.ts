@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { BackgroundSound, TaxonGroup } from '@fernlark/contract';
-import { createOnnxSession, importOnnxRuntime, resolveModelFile } from '@fernlark/functions/src/onnxSession';
+import { resolveModelFile } from '@fernlark/functions/src/onnxSession';
 import { parse } from 'csv-parse/sync';
+import { startInferenceWorker } from './inferenceWorker';
 import type { SoundClass, SoundClassifier } from './soundClassifier';
 
 const MODEL_FILE = 'BirdNET+_V3.0_Global_12K_FP16_pruned.onnx';
 const LABEL_FILE = 'BirdNET+_V3.0_Global_12K_Labels.csv';
-const THREAD_COUNT = 2;
 
 interface LabelRow {
   scientific_name: string;
@@ -63,20 +63,15 @@ function createSoundClass(row: LabelRow): SoundClass {
   };
 }
 
-export async function loadBirdNetClassifier(modelDirectory: string): Promise<SoundClassifier> {
+async function readClasses(modelDirectory: string): Promise<SoundClass[]> {
   const labelTable = await readFile(resolveModelFile(modelDirectory, LABEL_FILE));
-  const classes = parse<LabelRow>(labelTable, { columns: selectColumns }).map(createSoundClass);
-  const session = await createOnnxSession(modelDirectory, MODEL_FILE, {
-    intraOpNumThreads: THREAD_COUNT,
-  });
-  const { Tensor } = await importOnnxRuntime();
+  return parse<LabelRow>(labelTable, { columns: selectColumns }).map(createSoundClass);
+}
 
-  return {
-    classes,
-    async classifyWindow(samples) {
-      const input = new Tensor('float32', samples, [1, samples.length]);
-      const { predictions } = await session.run({ input }, ['predictions']);
-      return predictions?.data as Float32Array;
-    },
-  };
+export async function loadBirdNetClassifier(modelDirectory: string): Promise<SoundClassifier> {
+  const [classifyWindow, classes] = await Promise.all([
+    startInferenceWorker(resolveModelFile(modelDirectory, MODEL_FILE)),
+    readClasses(modelDirectory),
+  ]);
+  return { classes, classifyWindow };
 }

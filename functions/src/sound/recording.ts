@@ -70,7 +70,7 @@ export async function readRecording(audio: Buffer): Promise<Float32Array> {
   checkDuration(header.durationSec);
 
   // The codec's own values can differ from the container's, so they are checked too.
-  const { channelData, sampleRate } = await decodeAudio(audio).catch(throwInvalidMedia);
+  const { channelData, sampleRate } = await decodeAudio(audio, header.isWebm).catch(throwInvalidMedia);
   const durationSec = (channelData[0]?.length ?? 0) / (sampleRate || 1);
   if (durationSec < header.durationSec - MAX_MISSING_SECONDS) {
     throw new ApiError(

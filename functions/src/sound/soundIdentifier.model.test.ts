@@ -33,6 +33,13 @@ test('names a robin in an m4a file', async () => {
   expect(first?.confidence).toBeGreaterThan(0.8);
 });
 
+test('keeps concurrent recordings apart', async () => {
+  const responses = await Promise.all(
+    [robinM4a, owlMp3, robinM4a].map((audio) => identifySound(audio, null)),
+  );
+  expect(responses.map(({ candidates }) => candidates[0]?.scientificName)).toEqual([ROBIN, OWL, ROBIN]);
+});
+
 test('names a screech owl among insects in an MP3 file', async () => {
   expect((await identifySound(owlMp3, null)).candidates[0]?.scientificName).toBe(OWL);
 });

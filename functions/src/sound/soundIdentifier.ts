@@ -5,6 +5,7 @@ import {
   type RankingDependencies,
 } from '@fernlark/functions/src/identification/ranking';
 import { computeActivity } from './activity';
+import { warmUpDecoder } from './audioDecoder';
 import { findBackgroundSound } from './backgroundSound';
 import { calibrateScore } from './calibration';
 import { findCallSpan } from './callSpan';
@@ -12,7 +13,7 @@ import { denoiseSpectrogram } from './denoise';
 import { computeMelSpectrogram } from './melSpectrogram';
 import { readRecording } from './recording';
 import { MODEL_SAMPLE_RATE, type SoundClassifier } from './soundClassifier';
-import { detectSpecies } from './speciesDetection';
+import { startDetection } from './speciesDetection';
 import { renderSpectrogram } from './spectrogramImage';
 
 export interface SoundIdentifierDependencies extends RankingDependencies {
@@ -23,16 +24,19 @@ export type SoundIdentifier = (audio: Buffer, rangeHint: RangeHint | null) => Pr
 
 export function createSoundIdentifier(dependencies: SoundIdentifierDependencies): SoundIdentifier {
   const { classifier } = dependencies;
+  warmUpDecoder();
 
   return async function identifySound(audio, rangeHint) {
     const samples = await readRecording(audio);
     const durationSec = samples.length / MODEL_SAMPLE_RATE;
-    const levels = denoiseSpectrogram(computeMelSpectrogram(samples));
 
-    // The image is encoded on another thread while the model runs.
-    const [spectrogramUrl, { windows, speciesScores }] = await Promise.all([
-      renderSpectrogram(levels),
-      detectSpecies(samples, computeActivity(levels), classifier),
+    // The model runs on other threads while this one computes and draws the spectrogram.
+    const completeDetection = startDetection(samples, classifier);
+    const powers = computeMelSpectrogram(samples);
+    const levels = denoiseSpectrogram(powers);
+    const [{ windows, speciesScores }, spectrogramUrl] = await Promise.all([
+      completeDetection(computeActivity(levels)),
+      renderSpectrogram(powers),
     ]);
 
     const scoredLabels = speciesScores

@@ -1,6 +1,7 @@
+import type { TimeSpan } from '@fernlark/functions/src/identification/timeSpan';
 import { MODEL_SAMPLE_RATE, type SoundClassifier } from './soundClassifier';
 import { computeSpeciesScores, type SpeciesScore } from './speciesScores';
-import { planOverlappingWindows, planWindows } from './windowPlan';
+import { planCallWindows, planEvenWindows, planOverlappingWindows } from './windowPlan';
 import { scoreWindows, type ScoredWindow } from './windowScores';
 
 /** The best species is settled once it leads the second by this much. */
@@ -19,26 +20,39 @@ function isDecisive(speciesScores: SpeciesScore[]): boolean {
   return bestScore - secondScore >= MIN_DECISIVE_MARGIN;
 }
 
-/** Scores the recording. Weak and close scores vary with a window's offset, so they get a second, overlapping pass. */
-export async function detectSpecies(
+function sortByStart<Window extends TimeSpan>(windows: Window[]): Window[] {
+  return windows.toSorted((first, second) => first.startSec - second.startSec);
+}
+
+/**
+ * Starts to classify the windows that tile the recording, which need no spectrogram. Returns a function that takes
+ * each frame's activity and completes the detection; the caller must call it without awaiting anything first.
+ */
+export function startDetection(
   samples: Float32Array,
-  activity: Float32Array,
   classifier: SoundClassifier,
-): Promise<Detection> {
-  function createDetection(windows: ScoredWindow[]): Detection {
-    return { windows, speciesScores: computeSpeciesScores(windows, classifier.classes, activity) };
-  }
+): (activity: Float32Array) => Promise<Detection> {
+  const durationSec = samples.length / MODEL_SAMPLE_RATE;
+  const evenWindows = planEvenWindows(durationSec);
+  const evenScoring = scoreWindows(samples, evenWindows, classifier);
 
-  const plannedWindows = planWindows(activity, samples.length / MODEL_SAMPLE_RATE);
-  const detection = createDetection(await scoreWindows(samples, plannedWindows, classifier));
-  if (isDecisive(detection.speciesScores)) return detection;
+  return async function completeDetection(activity) {
+    function createDetection(scoredWindows: ScoredWindow[]): Detection {
+      const windows = sortByStart(scoredWindows);
+      return { windows, speciesScores: computeSpeciesScores(windows, classifier.classes, activity) };
+    }
 
-  const addedWindows = await scoreWindows(
-    samples,
-    planOverlappingWindows(plannedWindows, activity),
-    classifier,
-  );
-  return createDetection(
-    [...detection.windows, ...addedWindows].sort((first, second) => first.startSec - second.startSec),
-  );
+    const callWindows = planCallWindows(evenWindows, activity, durationSec);
+    const firstPass = await Promise.all([evenScoring, scoreWindows(samples, callWindows, classifier)]);
+    const detection = createDetection(firstPass.flat());
+    if (isDecisive(detection.speciesScores)) return detection;
+
+    // Weak and close scores vary with a window's offset, so they get a second, overlapping pass.
+    const overlappingWindows = planOverlappingWindows(
+      sortByStart([...evenWindows, ...callWindows]),
+      activity,
+    );
+    const secondPass = await scoreWindows(samples, overlappingWindows, classifier);
+    return createDetection([...detection.windows, ...secondPass]);
+  };
 }

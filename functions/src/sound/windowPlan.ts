@@ -3,7 +3,7 @@ import { sumFrames } from './activity';
 import { FRAMES_PER_SECOND } from './melSpectrogram';
 import { WINDOW_SECONDS } from './soundClassifier';
 
-/** Inference is most of a request's time, so no recording gets more windows than this. */
+/** Inference is most of a request's time, so the second pass stops at this many windows in all. */
 const MAX_WINDOW_COUNT = 10;
 /** The fraction of a recording that may fall between windows before another window is added. */
 const MAX_UNCOVERED_FRACTION = 0.04;
@@ -16,7 +16,8 @@ function createWindow(startSec: number, durationSec: number): TimeSpan {
   return { startSec, endSec: Math.min(durationSec, startSec + WINDOW_SECONDS) };
 }
 
-function createEvenWindows(durationSec: number): TimeSpan[] {
+/** Returns windows that tile the recording, which suffices for continuous song. */
+export function planEvenWindows(durationSec: number): TimeSpan[] {
   const windowCount = Math.ceil((durationSec * (1 - MAX_UNCOVERED_FRACTION)) / WINDOW_SECONDS);
   const hopSec = (durationSec - WINDOW_SECONDS) / Math.max(1, windowCount - 1);
   return Array.from({ length: windowCount }, (_, index) => createWindow(index * hopSec, durationSec));
@@ -34,12 +35,12 @@ function findMostActiveWindow(activity: Float32Array, durationSec: number): Time
   return createWindow((bestSteps[Math.floor(bestSteps.length / 2)] ?? 0) * stepSec, durationSec);
 }
 
-/**
- * Returns the windows to classify, in time order. They tile the recording, which suffices for continuous song.
- * An isolated call that the tiling splits gets a window of its own, at the cost of the quietest one if need be.
- */
-export function planWindows(activity: Float32Array, durationSec: number): TimeSpan[] {
-  const evenWindows = createEvenWindows(durationSec);
+/** Returns a window of its own for an isolated call that `evenWindows` split, or none. */
+export function planCallWindows(
+  evenWindows: TimeSpan[],
+  activity: Float32Array,
+  durationSec: number,
+): TimeSpan[] {
   const callWindow = findMostActiveWindow(activity, durationSec);
   const callActivity = sumFrames(activity, callWindow);
   const isIsolated =
@@ -47,12 +48,7 @@ export function planWindows(activity: Float32Array, durationSec: number): TimeSp
   const isSplit = evenWindows.every(
     (window) => sumFrames(activity, window) < WHOLE_CALL_FRACTION * callActivity,
   );
-  if (!isIsolated || !isSplit) return evenWindows;
-
-  return [...evenWindows, callWindow]
-    .sort((first, second) => sumFrames(activity, second) - sumFrames(activity, first))
-    .slice(0, MAX_WINDOW_COUNT)
-    .sort((first, second) => first.startSec - second.startSec);
+  return isIsolated && isSplit ? [callWindow] : [];
 }
 
 /** Returns the windows halfway between neighbouring `windows`, the most active first, as far as the limit allows. */
@@ -65,5 +61,5 @@ export function planOverlappingWindows(windows: TimeSpan[], activity: Float32Arr
         : [];
     })
     .sort((first, second) => sumFrames(activity, second) - sumFrames(activity, first))
-    .slice(0, MAX_WINDOW_COUNT - windows.length);
+    .slice(0, Math.max(0, MAX_WINDOW_COUNT - windows.length));
 }

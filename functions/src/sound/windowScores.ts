@@ -21,22 +21,25 @@ export function getSampleRange(samples: Float32Array): number {
   return maximum - minimum;
 }
 
-/** Classifies each window that is not silent, at a fixed level so that the recording's gain does not matter. */
-export async function scoreWindows(
+/**
+ * Classifies each window that is not silent, at a fixed level so that the recording's gain does not matter.
+ * All windows are queued before this returns, so the classifier stays busy while the caller computes.
+ */
+export function scoreWindows(
   samples: Float32Array,
   windows: TimeSpan[],
   classifier: SoundClassifier,
 ): Promise<ScoredWindow[]> {
-  const scoredWindows: ScoredWindow[] = [];
-  for (const window of windows) {
-    const input = samples.slice(
-      Math.round(window.startSec * MODEL_SAMPLE_RATE),
-      Math.round(window.endSec * MODEL_SAMPLE_RATE),
-    );
-    const range = getSampleRange(input);
-    if (range <= MAX_SILENT_RANGE) continue;
-    for (let index = 0; index < input.length; index++) input[index] = (input[index] ?? 0) / range;
-    scoredWindows.push({ ...window, scores: await classifier.classifyWindow(input) });
-  }
-  return scoredWindows;
+  return Promise.all(
+    windows.flatMap((window) => {
+      const input = samples.slice(
+        Math.round(window.startSec * MODEL_SAMPLE_RATE),
+        Math.round(window.endSec * MODEL_SAMPLE_RATE),
+      );
+      const range = getSampleRange(input);
+      if (range <= MAX_SILENT_RANGE) return [];
+      for (let index = 0; index < input.length; index++) input[index] = (input[index] ?? 0) / range;
+      return [classifier.classifyWindow(input).then((scores) => ({ ...window, scores }))];
+    }),
+  );
 }
