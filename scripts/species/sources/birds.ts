@@ -17,6 +17,14 @@ function loadBirdbase(): (names: string[]) => SourceRow | undefined {
   return (names) => finders.map((findRow) => findRow(names)).find(Boolean);
 }
 
+/** AviList has no rating where its species limits differ from the Red List's; that of the same name then applies. */
+function getIucnCategory(avilist: SourceRow, birdbase: SourceRow | undefined) {
+  if (avilist('iucn')) return parseIucnCategory(avilist('iucn'));
+  if (avilist('extinction_status') === 'Extinct') return 'EX';
+  const isRatedUnderSameName = birdbase?.('hbw_birdlife_international_v9_1') === avilist('scientific_name');
+  return isRatedUnderSameName ? parseIucnCategory(birdbase('2024_iucn_red_list_category')) : undefined;
+}
+
 /** Returns every species of AviList. `getAliases` gives the other scientific names under which a source may list one. */
 export function loadBirds(getAliases: (name: string) => string[]): SourceSpecies[] {
   const findBirdbaseRow = loadBirdbase();
@@ -58,8 +66,7 @@ export function loadBirds(getAliases: (name: string) => string[]): SourceSpecies
             elton: findEltonRow([...names, birdTreeName]),
           }),
           lengthCm: parseQuantity(findAmnioteRow(synonyms)?.('adult_svl_cm')),
-          iucnCategory:
-            parseIucnCategory(row('iucn')) ?? (row('extinction_status') === 'Extinct' ? 'EX' : undefined),
+          iucnCategory: getIucnCategory(row, birdbase),
         },
       };
     });
