@@ -1,7 +1,7 @@
 import type { ClassifierName } from './photoLabels';
 
 /** Part of each converted file's name. Raise it when the conversion changes, so that older files are not used. */
-const CONVERSION_VERSION = 1;
+const CONVERSION_VERSION = 2;
 
 export type PhotoModelName = ClassifierName | 'detector' | 'pose';
 

@@ -5,8 +5,14 @@ import type { RgbImage } from './rgbImage';
 
 export const PHOTO_SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 2,
-  // Each session has its own threads. By default they spin after a run and take a core from the next model.
-  extra: { session: { force_spinning_stop: '1' } },
+  extra: {
+    session: {
+      // Each session has its own threads. By default they spin after a run and take a core from the next model.
+      force_spinning_stop: '1',
+      // Dequantizes the stored weights once, on loading, instead of on each run.
+      disable_quant_qdq: '1',
+    },
+  },
 };
 
 export type PixelModel<Output extends string> = (image: RgbImage) => Promise<Record<Output, Float32Array>>;
@@ -30,10 +36,11 @@ export async function loadPixelModel<Output extends string>(
 export function findMaximum(values: Float32Array): { index: number; value: number } {
   let index = 0;
   let value = -Infinity;
-  values.forEach((candidate, candidateIndex) => {
-    if (candidate <= value) return;
+  for (let candidateIndex = 0; candidateIndex < values.length; candidateIndex++) {
+    const candidate = values[candidateIndex] ?? -Infinity;
+    if (candidate <= value) continue;
     index = candidateIndex;
     value = candidate;
-  });
+  }
   return { index, value };
 }

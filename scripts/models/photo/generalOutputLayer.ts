@@ -48,7 +48,8 @@ export function addGeneralOutputLayer(
     builder.addConstant(DataType.UINT8, [rowCount, blockCount, blockSize / 2], weights),
     builder.addNode('Cast', [storedScales], { to: DataType.FLOAT }),
   ];
-  const attributes = { K: channelCount, N: rowCount, bits: 4, block_size: blockSize };
+  // Accuracy level 4 multiplies in int8, several times faster than unpacking the weights to float32.
+  const attributes = { K: channelCount, N: rowCount, bits: 4, block_size: blockSize, accuracy_level: 4 };
   const product = builder.addNode('com.microsoft.MatMulNBits', operands, attributes);
   return builder.addNode('Add', [product, builder.addConstant(DataType.FLOAT, [rowCount], biases)]);
 }

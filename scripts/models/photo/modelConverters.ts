@@ -4,12 +4,13 @@
  */
 import { CLASSIFIER_INPUT_SIDE, POSE_INPUT_SIDE } from '@fernlark/functions/src/photo/photoModelFiles';
 import { packClassWeights } from './classWeights';
+import { replaceIntegerConvolutions } from './floatConvolutions';
 import {
   addGeneralOutputLayer,
   packGeneralClassWeights,
   parseGeneralOutputLayer,
 } from './generalOutputLayer';
-import { DataType, OnnxGraphBuilder } from './onnxGraphBuilder';
+import { DataType, decodeModel, OnnxGraphBuilder } from './onnxGraphBuilder';
 import { addDequantizedConstant, addTfliteOperators, getTensor, OPCODE } from './tfliteConversion';
 import { parseTfliteModel } from './tfliteModel';
 
@@ -73,9 +74,10 @@ export function convertInsectModel(tfliteBytes: Buffer): ConvertedClassifier {
   };
 }
 
+/** The convolutions stay in uint8: in float32 they run a quarter faster but add over 200 MB of memory. */
 export function convertBirdModel(onnxBytes: Buffer): ConvertedClassifier {
   const { rowCount, labelledRowCount, channelCount, zeroPoint } = BIRD_OUTPUT_LAYER;
-  const builder = new OnnxGraphBuilder(onnxBytes);
+  const builder = new OnnxGraphBuilder(decodeModel(onnxBytes));
   builder.addAlias(
     builder.addPixelInput(CLASSIFIER_INPUT_SIDE.bird, IMAGENET_MEAN, IMAGENET_DEVIATION),
     'l_x_',
@@ -97,7 +99,7 @@ export function convertBirdModel(onnxBytes: Buffer): ConvertedClassifier {
 
 /** The converted detector accepts any height and width that are multiples of 32. */
 export function convertDetectorModel(onnxBytes: Buffer): Uint8Array {
-  const builder = new OnnxGraphBuilder(onnxBytes);
+  const builder = new OnnxGraphBuilder(decodeModel(onnxBytes));
   const bgrOrder = builder.addConstant(DataType.INT32, [3], Int32Array.of(2, 1, 0));
   const rgbInput = builder.addPixelInput(null, [0], [1]);
   builder.addAlias(builder.addNode('Gather', [rgbInput, bgrOrder], { axis: 1 }), 'images');
@@ -105,7 +107,7 @@ export function convertDetectorModel(onnxBytes: Buffer): Uint8Array {
 }
 
 export function convertPoseModel(onnxBytes: Buffer): Uint8Array {
-  const builder = new OnnxGraphBuilder(onnxBytes);
+  const builder = new OnnxGraphBuilder(replaceIntegerConvolutions(decodeModel(onnxBytes)));
   builder.addAlias(builder.addPixelInput(POSE_INPUT_SIDE, IMAGENET_MEAN, IMAGENET_DEVIATION), 'input');
   return builder.encodeModel(['simcc_x', 'simcc_y']);
 }

@@ -14,6 +14,10 @@ function createAttribute([name, value]: [string, Attributes[string]]): onnx.IAtt
 
 const MICROSOFT_DOMAIN = 'com.microsoft';
 
+export function decodeModel(bytes: Uint8Array): onnx.IModelProto {
+  return ModelProto.decode(bytes);
+}
+
 /** Adds nodes to an ONNX model. Each method that adds a value returns the value's name. */
 export class OnnxGraphBuilder {
   private readonly model: onnx.IModelProto;
@@ -22,11 +26,12 @@ export class OnnxGraphBuilder {
   private readonly inputs: onnx.IValueInfoProto[] = [];
   private valueCount = 0;
 
-  /** Starts from the nodes of the model in `sourceBytes`, without its inputs and outputs, or from an empty graph. */
-  constructor(sourceBytes?: Uint8Array) {
-    this.model = sourceBytes
-      ? ModelProto.decode(sourceBytes)
-      : { irVersion: 8, opsetImport: [{ version: 13 }, { domain: MICROSOFT_DOMAIN, version: 1 }] };
+  /** Starts from the nodes of `sourceModel`, without its inputs and outputs, or from an empty graph. */
+  constructor(sourceModel?: onnx.IModelProto) {
+    this.model = sourceModel ?? {
+      irVersion: 8,
+      opsetImport: [{ version: 13 }, { domain: MICROSOFT_DOMAIN, version: 1 }],
+    };
     this.nodes = this.model.graph?.node ?? [];
     this.initializers = this.model.graph?.initializer ?? [];
   }

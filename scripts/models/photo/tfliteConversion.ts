@@ -2,6 +2,7 @@
  * Translates a convolutional TensorFlow Lite graph to float32 ONNX. Constants keep their stored type, so that the
  * file stays small; ONNX Runtime folds their dequantization when it loads the model.
  */
+import type { onnx } from 'onnx-proto';
 import { DataType, type OnnxGraphBuilder } from './onnxGraphBuilder';
 import type { TfliteModel, TfliteOperator, TfliteTensor } from './tfliteModel';
 
@@ -13,7 +14,7 @@ const ONNX_OPERATOR_BY_OPCODE: Record<number, string> = {
   40: 'GlobalAveragePool',
   41: 'Sub',
 };
-const ONNX_TYPE_BY_TENSOR_TYPE: Record<number, number> = {
+const ONNX_TYPE_BY_TENSOR_TYPE: Record<number, onnx.TensorProto.DataType> = {
   0: DataType.FLOAT,
   1: DataType.FLOAT16,
   2: DataType.INT32,
@@ -35,15 +36,17 @@ export function addDequantizedConstant(
 ): string {
   const dataType = ONNX_TYPE_BY_TENSOR_TYPE[type];
   if (dataType === undefined) throw new Error(`Tensor type ${type} is not supported.`);
-  let value = builder.addNode('Cast', [builder.addConstant(dataType, shape, data)], { to: DataType.FLOAT });
+  let value = builder.addConstant(dataType, shape, data);
   if (permutation) value = builder.addNode('Transpose', [value], { perm: permutation });
-  if (scales.length === 0) return value;
-  const addPerChannel = (values: number[]) =>
-    builder.addFloats(values, [values.length, ...shape.slice(1).fill(1)]);
-  return builder.addNode('Mul', [
-    builder.addNode('Sub', [value, addPerChannel(zeroPoints)]),
-    addPerChannel(scales),
-  ]);
+  if (scales.length === 0) return builder.addNode('Cast', [value], { to: DataType.FLOAT });
+  const dims = scales.length === 1 ? [] : [scales.length];
+  const storedZeroPoints = (dataType === DataType.INT32 ? Int32Array : Uint8Array).from(zeroPoints);
+  const operands = [
+    value,
+    builder.addFloats(scales, dims),
+    builder.addConstant(dataType, dims, storedZeroPoints),
+  ];
+  return builder.addNode('DequantizeLinear', operands, { axis: 0 });
 }
 
 /** Adds the operators from `input` (NCHW) up to the tensor `lastTensor`, and returns that tensor's value. */
