@@ -38,6 +38,7 @@ export function createFakePhotoClassifier(): PhotoClassifier {
         scores: isBlank
           ? []
           : FAKE_CLASSES.map((score) => ({ ...score, computeActivationMap: () => activationMap })),
+        animalBox: null,
         locateKeypoints: () => Promise.resolve([]),
       };
     },

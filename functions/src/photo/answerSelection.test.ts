@@ -21,6 +21,11 @@ test('gives no answer when animals are unlikely', async () => {
   expect(await selectNames(createScores({ 'Vulpes vulpes': 0.15 }))).toEqual([]);
 });
 
+test('gives no answer when a large total is spread thinly over many classes', async () => {
+  const scores = Array.from({ length: 50 }, () => createClassScore('Coleoptera', 0.01));
+  expect(await selectNames(scores)).toEqual([]);
+});
+
 test('gives no answer when only the kingdom is likely', async () => {
   expect(await selectNames(createScores({ Animalia: 0.6, 'Vulpes vulpes': 0.05 }))).toEqual([]);
 });

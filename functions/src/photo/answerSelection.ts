@@ -4,13 +4,17 @@ import type { RangeModel } from '@fernlark/functions/src/identification/rangeMod
 import { applyRangePrior, type WithRangePrior } from '@fernlark/functions/src/identification/rangePrior';
 import { MIN_RELEVANT_SCORE } from '@fernlark/functions/src/identification/ranking';
 import type { ClassScore } from './photoClassifier';
-import { sumProbabilities } from './scoreFusion';
+import { getLikeliestScores, sumProbabilities } from './scoreFusion';
 import { getDisplayName, getOwnClassScores, rollUpScores, type TaxonScore } from './taxonScores';
 
 export type PhotoAnswer = WithRangePrior<ScoredLabel & TaxonScore>;
 
-/** Below this total over all animal classes, the photo shows no animal. */
-const MIN_ANIMAL_PROBABILITY = 0.2;
+/**
+ * A photo shows an animal when its `LEADING_CLASS_COUNT` likeliest animal classes reach this total. The total over
+ * all classes does not tell: grass, wood or water spreads probability thinly over thousands of them.
+ */
+const MIN_LEADING_PROBABILITY = 0.18;
+const LEADING_CLASS_COUNT = 10;
 /** A wider group must hold this share of the animal total. */
 const MIN_GROUP_SHARE = 0.6;
 /** An uncertain species gives way to a group whose own classes, such as "seahorse", score this many times higher. */
@@ -89,13 +93,12 @@ export async function selectAnswers(
   rangeHint: RangeHint | null,
   rangeModel: RangeModel,
 ): Promise<PhotoAnswer[]> {
-  const animalProbability = sumProbabilities(scores);
-  if (animalProbability < MIN_ANIMAL_PROBABILITY) return [];
+  if (sumProbabilities(getLikeliestScores(scores, LEADING_CLASS_COUNT)) < MIN_LEADING_PROBABILITY) return [];
 
   const taxonScores = rollUpScores(scores);
   const species = await rankSpecies(taxonScores, rangeHint, rangeModel);
   const hasLikelySpecies = species[0] !== undefined && isLikelySpecies(species[0], taxonScores);
-  const group = hasLikelySpecies ? undefined : findWiderGroup(taxonScores, animalProbability);
+  const group = hasLikelySpecies ? undefined : findWiderGroup(taxonScores, sumProbabilities(scores));
   // Strong matches are taken first, so that the range prior cannot push one off the list.
   const answers = [
     ...applyRangePrior(group ? [addLabel(group)] : [], []),

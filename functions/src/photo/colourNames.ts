@@ -25,7 +25,7 @@ function convertToHsv(red: number, green: number, blue: number) {
 function getWarmColourName(hue: number, saturation: number, value: number): ColourName {
   if (hue >= 40 && saturation > 0.5 && value > 0.6) return 'yellow';
   if (hue >= 52) return saturation > 0.3 ? 'green' : 'grey';
-  if (saturation > 0.62 && value > 0.7) return 'orange';
+  if (saturation > 0.62 && value > 0.6) return 'orange';
   if (hue < 24 && saturation > 0.5 && value > 0.4) return 'reddish-brown';
   return value > 0.64 ? 'tan' : 'brown';
 }
@@ -34,9 +34,9 @@ function getWarmColourName(hue: number, saturation: number, value: number): Colo
 export function getColourName(red: number, green: number, blue: number): ColourName {
   const { hue, saturation, value } = convertToHsv(red, green, blue);
   // Shade is lit by the sky, so a weak blue is a neutral colour.
-  const neutralSaturation = hue > 180 && hue < 290 ? 0.4 : 0.15;
-  if (value < 0.13 || (value < 0.25 && saturation < 0.35)) return 'black';
-  if (saturation < neutralSaturation) return value > 0.72 ? 'white' : 'grey';
+  const isBluish = hue > 180 && hue < 290;
+  if (value < 0.13 || (value < 0.27 && (isBluish || saturation < 0.35))) return 'black';
+  if (saturation < (isBluish ? 0.4 : 0.15)) return value > 0.65 ? 'white' : 'grey';
   if (hue < 13 || hue >= 340) {
     if (saturation > 0.55) return 'red';
     return value > 0.6 ? 'pink' : 'brown';

@@ -4,7 +4,7 @@ import { createEnsembleClassifier } from './ensembleClassifier';
 import type { ClassScore } from './photoClassifier';
 import { rollUpScores } from './taxonScores';
 
-const image = drawImage(40, 20, () => [0, 0, 0]);
+const image = drawImage(400, 200, () => [0, 0, 0]);
 
 async function classifyWith(generalScores: ClassScore[]) {
   const classifiers = {
@@ -24,6 +24,11 @@ async function classifyWith(generalScores: ClassScore[]) {
 test('classifies a clear mammal with one run of the general model', async () => {
   const { classifiers } = await classifyWith([createClassScore('Vulpes vulpes', 0.9)]);
   expect(Object.values(classifiers).map(({ mock }) => mock.calls.length)).toEqual([1, 0, 0]);
+});
+
+test('widens the crop of a distant animal to 144 pixels', async () => {
+  const { classifiers } = await classifyWith([createClassScore('Vulpes vulpes', 0.9)]);
+  expect(classifiers.general).toHaveBeenCalledWith(image, expect.objectContaining({ w: 144 / image.width }));
 });
 
 test('averages two views when the first is indecisive', async () => {

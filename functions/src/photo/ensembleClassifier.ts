@@ -3,6 +3,7 @@ import { loadAnimalDetector, type AnimalDetector } from './animalDetector';
 import { getArea, intersectBoxes, WHOLE_IMAGE, type Box } from './geometry';
 import type { ClassScore, PhotoClassifier } from './photoClassifier';
 import { readPhotoLabels, type ClassifierName } from './photoLabels';
+import { CLASSIFIER_INPUT_SIDE } from './photoModelFiles';
 import { loadPoseEstimator, type PoseEstimator } from './poseEstimator';
 import { getCentreSquare, getSquareAround, type RgbImage } from './rgbImage';
 import {
@@ -21,6 +22,8 @@ export interface EnsembleModels {
 }
 
 const ANIMAL_CROP_SCALE = 1.15;
+/** A smaller crop is enlarged to a blur, in which the general model takes a rock for an animal. */
+const MIN_CROP_SIDE_PIXELS = CLASSIFIER_INPUT_SIDE.general / 2;
 /** Below this probability for a group, its specialist cannot produce a first candidate. */
 const MIN_SPECIALIST_GROUP_PROBABILITY = 0.1;
 /** A second view is classified when no class reaches this probability in the first. */
@@ -49,7 +52,7 @@ export function createEnsembleClassifier(models: EnsembleModels): PhotoClassifie
   async function classifyViews(image: RgbImage, animalBox: Box | null): Promise<ClassScore[]> {
     const centreSquare = getCentreSquare(image);
     const [firstView, secondView] = animalBox
-      ? [getSquareAround(animalBox, ANIMAL_CROP_SCALE, image), centreSquare]
+      ? [getSquareAround(animalBox, ANIMAL_CROP_SCALE, image, MIN_CROP_SIDE_PIXELS), centreSquare]
       : [centreSquare, WHOLE_IMAGE];
 
     const scores = await classifyView(image, firstView);
@@ -65,6 +68,7 @@ export function createEnsembleClassifier(models: EnsembleModels): PhotoClassifie
       const animalBox = await detectAnimal(image);
       return {
         scores: await classifyViews(image, animalBox),
+        animalBox,
         locateKeypoints: async () => (animalBox ? estimatePose(image, animalBox) : []),
       };
     },

@@ -1,6 +1,7 @@
 import { clamp, containsPoint, getEnclosingBox, type Box, type Point } from './geometry';
 import type { ActivationMap, ClassScore } from './photoClassifier';
 import { findMaximum } from './pixelModel';
+import { getLikeliestScores } from './scoreFusion';
 
 export const EVIDENCE_GRID_SIDE = 64;
 /** The number of an answer's likeliest classes whose activation maps are combined. */
@@ -42,15 +43,14 @@ export function getCellCentre(view: Box, side: number, index: number): Point {
 
 /** Adds up the class activation maps of the likeliest of `classScores`, each weighted by its probability. */
 export function computeEvidenceMap(classScores: ClassScore[]): EvidenceMap {
-  const maps = classScores
-    .toSorted((first, second) => second.probability - first.probability)
-    .slice(0, EVIDENCE_CLASS_COUNT)
-    .map(({ probability, computeActivationMap }) => {
+  const maps = getLikeliestScores(classScores, EVIDENCE_CLASS_COUNT).map(
+    ({ probability, computeActivationMap }) => {
       const map = computeActivationMap();
       // The median cell stands for the background.
       const median = map.values.toSorted()[map.values.length >> 1] ?? 0;
       return { ...map, values: normalizeValues(map.values, median), probability };
-    });
+    },
+  );
   const view = getEnclosingBox(maps.map((map) => map.view));
   const values = new Float32Array(EVIDENCE_GRID_SIDE ** 2).map((_, index) => {
     const point = getCellCentre(view, EVIDENCE_GRID_SIDE, index);

@@ -21,6 +21,8 @@ export interface ClassScore extends ClassLabel {
 export interface PhotoClassification {
   /** Animals only, so the probabilities sum to the probability that the photo shows one. A taxon may repeat. */
   scores: ClassScore[];
+  /** The detector's box of the likeliest animal, or null. */
+  animalBox: Box | null;
   /** Runs the pose model. The list is empty when no animal was located. */
   locateKeypoints: () => Promise<Keypoint[]>;
 }

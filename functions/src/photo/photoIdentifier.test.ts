@@ -21,7 +21,10 @@ function identifyWith(classifier: PhotoClassifier, image = photo) {
 }
 
 function createFixedClassifier(scores: ClassScore[]): PhotoClassifier {
-  return { classifyPhoto: () => Promise.resolve({ scores, locateKeypoints: () => Promise.resolve([]) }) };
+  return {
+    classifyPhoto: () =>
+      Promise.resolve({ scores, animalBox: null, locateKeypoints: () => Promise.resolve([]) }),
+  };
 }
 
 test('returns ranked candidates and marks in the format of the contract', async () => {

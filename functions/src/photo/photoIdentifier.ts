@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { IdentifyPhotoResponse, RangeHint } from '@fernlark/contract';
+import type { IdentifyPhotoResponse, RangeHint, TaxonGroup } from '@fernlark/contract';
 import type { RankingDependencies } from '@fernlark/functions/src/identification/ranking';
 import { selectAnswers } from './answerSelection';
 import { createFeatureMarks } from './featureMarks';
@@ -12,6 +12,9 @@ export interface PhotoIdentifierDependencies extends RankingDependencies {
 
 export type PhotoIdentifier = (image: Buffer, rangeHint: RangeHint | null) => Promise<IdentifyPhotoResponse>;
 
+/** The pose model was trained on mammals, and also finds the head of a bird. */
+const POSE_TAXON_GROUPS: TaxonGroup[] = ['mammal', 'bird'];
+
 /** The identifier rejects with an `ApiError` for an invalid or oversized image. It keeps no state between calls. */
 export function createPhotoIdentifier({
   classifier,
@@ -20,10 +23,10 @@ export function createPhotoIdentifier({
 }: PhotoIdentifierDependencies): PhotoIdentifier {
   return async (imageBytes, rangeHint) => {
     const image = await decodeImage(imageBytes);
-    const { scores, locateKeypoints } = await classifier.classifyPhoto(image);
+    const { scores, animalBox, locateKeypoints } = await classifier.classifyPhoto(image);
     const answers = await selectAnswers(scores, rangeHint, rangeModel);
-    // The pose model was trained on mammals only.
-    const keypoints = answers[0]?.taxon.taxonGroup === 'mammal' ? await locateKeypoints() : [];
+    const hasPose = answers[0] !== undefined && POSE_TAXON_GROUPS.includes(answers[0].taxon.taxonGroup);
+    const markContext = { image, animalBox, keypoints: hasPose ? await locateKeypoints() : [] };
 
     const response: IdentifyPhotoResponse = { candidates: [], featureMarks: [] };
     for (const answer of answers) {
@@ -43,7 +46,7 @@ export function createPhotoIdentifier({
         startSec: null,
         endSec: null,
       });
-      response.featureMarks.push(...createFeatureMarks(id, answer.classScores, image, keypoints));
+      response.featureMarks.push(...createFeatureMarks(id, answer, markContext));
     }
     return response;
   };

@@ -12,6 +12,9 @@ export interface Keypoint extends Point {
 
 export type PoseEstimator = (image: RgbImage, animalBox: Box) => Promise<Keypoint[]>;
 
+/** A keypoint below this score is a guess. */
+export const MIN_KEYPOINT_SCORE = 0.4;
+
 const FRONT_LEG: KeypointKind[] = ['shoulder', 'lowerLeg', 'lowerLeg'];
 const HIND_LEG: KeypointKind[] = ['hip', 'lowerLeg', 'lowerLeg'];
 /** The 17 keypoints of the AP-10K data set, in output order. */

@@ -69,8 +69,8 @@ export function getCentreSquare({ width, height }: RgbImage): Box {
   return resizeBoxWithinImage(WHOLE_IMAGE, side / width, side / height);
 }
 
-/** Returns a square of `scale` times the longer side of `box`, cut where the image is smaller. */
-export function getSquareAround(box: Box, scale: number, { width, height }: RgbImage): Box {
-  const side = scale * Math.max(box.w * width, box.h * height);
+/** Returns a square of `scale` times the longer side of `box`, at least `minSide` pixels, cut where the image is smaller. */
+export function getSquareAround(box: Box, scale: number, { width, height }: RgbImage, minSide = 0): Box {
+  const side = Math.max(minSide, scale * box.w * width, scale * box.h * height);
   return resizeBoxWithinImage(box, side / width, side / height);
 }

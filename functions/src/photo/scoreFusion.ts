@@ -11,6 +11,10 @@ export function sumProbabilities(scores: ClassScore[]): number {
   return scores.reduce((sum, { probability }) => sum + probability, 0);
 }
 
+export function getLikeliestScores(scores: ClassScore[], count: number): ClassScore[] {
+  return scores.toSorted((first, second) => second.probability - first.probability).slice(0, count);
+}
+
 export function scaleScores(scores: ClassScore[], factor: number): ClassScore[] {
   return scores.map((score) => ({ ...score, probability: score.probability * factor }));
 }
