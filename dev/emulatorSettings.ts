@@ -2,7 +2,7 @@
 
 /** The `demo-` prefix keeps the Firebase tools away from real projects. */
 export const EMULATOR_PROJECT_ID = 'demo-fernlark';
-export const FUNCTIONS_REGION = 'us-central1';
+const FUNCTIONS_REGION = 'us-central1';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** Added to every development port, so that several runs can share a machine. Use a multiple of 10. */

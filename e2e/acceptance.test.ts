@@ -28,6 +28,7 @@ import {
   openPaywall,
   restartApp,
 } from './support/previewState';
+import { waitForFunctionResponse } from './support/routes';
 import { createGpsLocation, createPhotoSeed, createSoundSeed, OWL, ROBIN } from './support/seeds';
 
 async function askAboutDiet(page: Page): Promise<string> {
@@ -81,9 +82,7 @@ test('4. A dog photo shows labelled boxes, and then a mammal with a confidence',
         }).observe(document.body, { childList: true, subtree: true });
       }),
   );
-  const response = page.waitForResponse(
-    (candidate) => candidate.url().endsWith('/identifyPhoto') && candidate.request().method() === 'POST',
-  );
+  const response = waitForFunctionResponse(page, 'identifyPhoto');
   await pickGalleryPhoto(page, await readSample('dog'), 'image/webp');
   const [firstMark] = identifyPhotoResponseSchema.parse(await (await response).json()).featureMarks;
 

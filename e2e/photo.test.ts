@@ -7,7 +7,7 @@ import { getBoundingBox, pickGalleryPhoto, pressButton, takePhoto, waitForResult
 import { expect, test } from './support/fixtures';
 import { getButton, getFeatureBoxes } from './support/locators';
 import { openHome } from './support/previewState';
-import { routeFunction } from './support/routes';
+import { routeFunction, waitForFunctionResponse } from './support/routes';
 
 const UPRIGHT_SIZE = { width: 2400, height: 1800 };
 /** The clockwise rotation of the stored pixels that each EXIF orientation undoes. */
@@ -17,19 +17,14 @@ const STORED_ROTATIONS = [
   { orientation: 8, degrees: 90 },
 ];
 
-/** Runs `capture`, and returns the image that the app uploads with the function's answer. */
+/** Runs `capture`, and returns the image that the app uploads with the function's result. */
 async function interceptUpload(page: Page, capture: () => Promise<void>) {
   // Chromium reports a binary request body only while the request is routed.
   await routeFunction(page, 'identifyPhoto', (route) => route.continue());
-  const [response] = await Promise.all([
-    page.waitForResponse(
-      (sent) => sent.url().endsWith('/identifyPhoto') && sent.request().method() === 'POST',
-    ),
-    capture(),
-  ]);
+  const [response] = await Promise.all([waitForFunctionResponse(page, 'identifyPhoto'), capture()]);
   return {
     upload: response.request().postDataBuffer() ?? Buffer.alloc(0),
-    answer: identifyPhotoResponseSchema.parse(await response.json()),
+    result: identifyPhotoResponseSchema.parse(await response.json()),
   };
 }
 
@@ -70,7 +65,7 @@ for (const { orientation, degrees } of STORED_ROTATIONS) {
       .toBuffer();
     await openHome(page);
 
-    const { upload, answer } = await interceptUpload(page, () => pickGalleryPhoto(page, storedImage));
+    const { upload, result } = await interceptUpload(page, () => pickGalleryPhoto(page, storedImage));
 
     const { format, width, height, exif, xmp } = await sharp(upload).metadata();
     expect({ format, width, height }).toEqual({
@@ -82,7 +77,7 @@ for (const { orientation, degrees } of STORED_ROTATIONS) {
     expect(await getPixelDifference(upload, uprightImage)).toBeLessThan(3);
 
     await waitForResult(page);
-    const marks = answer.featureMarks.filter(({ candidateId }) => candidateId === answer.candidates[0]?.id);
+    const marks = result.featureMarks.filter(({ candidateId }) => candidateId === result.candidates[0]?.id);
     expect(marks).not.toHaveLength(0);
     await expect(getFeatureBoxes(page)).toHaveCount(marks.length);
     const frame = await getBoundingBox(getButton(page, /^Open photo/));

@@ -20,7 +20,6 @@ export const MAX_PROOF_COUNT = 5;
 export const checkEntitlementRequestSchema = z.object({
   proofs: z.array(purchaseProofSchema).max(MAX_PROOF_COUNT),
 });
-export type CheckEntitlementRequest = z.infer<typeof checkEntitlementRequestSchema>;
 
 export const entitlementSchema = z.object({
   active: z.boolean(),

@@ -57,12 +57,10 @@ export const speciesSchema = z.object({
 export type Species = z.infer<typeof speciesSchema>;
 
 export const checkBirdNameRequestSchema = z.object({ name: speciesNameSchema });
-export type CheckBirdNameRequest = z.infer<typeof checkBirdNameRequestSchema>;
 export const checkBirdNameResponseSchema = z.object({ speciesCode: z.string().nullable() });
 export type CheckBirdNameResponse = z.infer<typeof checkBirdNameResponseSchema>;
 
 export const searchSpeciesRequestSchema = z.object({ query: speciesNameSchema });
-export type SearchSpeciesRequest = z.infer<typeof searchSpeciesRequestSchema>;
 export const searchSpeciesResponseSchema = z.object({
   species: z.array(speciesSchema).max(MAX_SEARCH_RESULT_COUNT),
 });

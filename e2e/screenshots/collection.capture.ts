@@ -1,10 +1,10 @@
 import { chooseFromSheet, openSpeciesList, openTab, pressButton, swipeLeft } from '../support/actions';
 import { getButton, getFindRows, getHeading, getPins } from '../support/locators';
 import { openHome, restartApp } from '../support/previewState';
-import { holdRequests, refuseRequests } from '../support/routes';
+import { holdRequests, rejectRequests } from '../support/routes';
 import { createCatalogSeed, createSoundSeed, HERON, ROBIN } from '../support/seeds';
 import { test } from './captureFixture';
-import { createSampleLog, createUnidentifiedSeeds } from '../support/sampleLog';
+import { createSampleFinds, createUnidentifiedSeeds } from '../support/sampleFinds';
 
 test('empty map and finds', async ({ page, capture }) => {
   await openHome(page);
@@ -15,7 +15,7 @@ test('empty map and finds', async ({ page, capture }) => {
 });
 
 test('home and map', async ({ page, capture }) => {
-  await openHome(page, await createSampleLog());
+  await openHome(page, await createSampleFinds());
   await capture('home', 'Recent finds');
   await openTab(page, 'Map');
   await capture('map-pins', getPins(page));
@@ -26,7 +26,7 @@ test('home and map', async ({ page, capture }) => {
 });
 
 test('finds list', async ({ page, capture }) => {
-  await openHome(page, await createSampleLog());
+  await openHome(page, await createSampleFinds());
   await openTab(page, 'Finds');
   await capture('finds', getFindRows(page));
   await swipeLeft(page, getFindRows(page, ROBIN));
@@ -45,7 +45,7 @@ test('finds list', async ({ page, capture }) => {
 });
 
 test('species and practice', async ({ page, capture }) => {
-  await openHome(page, await createSampleLog());
+  await openHome(page, await createSampleFinds());
   await openTab(page, 'Finds');
   await openSpeciesList(page);
   await capture('finds-species', 'Practise calls');
@@ -68,7 +68,7 @@ test('species and practice', async ({ page, capture }) => {
 });
 
 test('pending and failed finds', async ({ page, context, capture }) => {
-  await refuseRequests(page, 'identifySound', 429, 'rate_limited');
+  await rejectRequests(page, 'identifySound', 429, 'rate_limited');
   await openHome(page, [...(await createUnidentifiedSeeds()), await createCatalogSeed({ [HERON]: 0.37 })]);
   await context.setOffline(true);
   await capture('home-offline', 'Will identify when online');
@@ -91,7 +91,7 @@ test('pending and failed finds', async ({ page, context, capture }) => {
 });
 
 test('detail and edit species', async ({ page, capture }) => {
-  await openHome(page, await createSampleLog());
+  await openHome(page, await createSampleFinds());
   await openTab(page, 'Finds');
   await getFindRows(page, 'Red Fox').click();
   await capture('detail-photo', 'Key facts');
@@ -121,7 +121,7 @@ test('chat', async ({ page, context, capture }) => {
   await page.getByRole('textbox', { name: 'Ask about this animal' }).fill('How big is it?');
   await pressButton(page, 'Send');
   await capture('chat-conversation', page.getByTestId('assistant-message').nth(1));
-  await refuseRequests(page, 'chat', 500, 'internal');
+  await rejectRequests(page, 'chat', 500, 'internal');
   await pressButton(page, 'Migration');
   await capture('chat-error', 'Not answered');
   await context.setOffline(true);

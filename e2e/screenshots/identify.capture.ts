@@ -11,14 +11,14 @@ import { getButton, getFeatureBoxes, getHeading } from '../support/locators';
 import { openHome } from '../support/previewState';
 import {
   holdRequests,
-  refuseRequests,
+  rejectRequests,
   replaceSoundCandidates,
   routeFunction,
   unrouteFunction,
 } from '../support/routes';
 import { createCatalogCandidates, HERON } from '../support/seeds';
 import { test } from './captureFixture';
-import { readCatalogPhoto } from '../support/sampleLog';
+import { readCatalogPhoto } from '../support/sampleFinds';
 import { runWithSlowTimersPaused } from './slowTimers';
 
 test.beforeEach(({ page }) => openHome(page));
@@ -79,7 +79,7 @@ test('analyzing failures', async ({ page, capture }) => {
     [403, 'not_entitled', 'Subscription needed'],
     [400, 'invalid_media', 'This file couldn’t be read'],
   ] as const) {
-    await refuseRequests(page, 'identifySound', status, code);
+    await rejectRequests(page, 'identifySound', status, code);
     await pressButton(page, 'Retry');
     await capture(`failure-${code.replace('_', '-')}`, title);
   }

@@ -1,6 +1,6 @@
 import type { ErrorCode, IdentifiedCandidate, IdentifySoundResponse } from '@fernlark/contract';
 import type { FunctionName } from '@fernlark/functions/src/http/endpoints';
-import type { Page, Route } from '@playwright/test';
+import type { Page, Response, Route } from '@playwright/test';
 
 /** Handles the POST requests of one function, in place of any earlier handler. A warm-up passes through. */
 export async function routeFunction(
@@ -22,7 +22,7 @@ export function holdRequests(page: Page, functionName: FunctionName): Promise<vo
   return routeFunction(page, functionName, () => undefined);
 }
 
-export function refuseRequests(page: Page, functionName: FunctionName, status: number, code: ErrorCode) {
+export function rejectRequests(page: Page, functionName: FunctionName, status: number, code: ErrorCode) {
   return routeFunction(page, functionName, (route) =>
     route.fulfill({ status, json: { error: { code, message: code } } }),
   );
@@ -35,4 +35,11 @@ export function replaceSoundCandidates(page: Page, candidates: IdentifiedCandida
     const json = (await response.json()) as IdentifySoundResponse;
     await route.fulfill({ response, json: { ...json, candidates } });
   });
+}
+
+/** Resolves to the response to the next POST request of `functionName`. A warm-up is ignored. */
+export function waitForFunctionResponse(page: Page, functionName: FunctionName): Promise<Response> {
+  return page.waitForResponse(
+    (response) => response.url().endsWith(`/${functionName}`) && response.request().method() === 'POST',
+  );
 }

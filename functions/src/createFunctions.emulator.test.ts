@@ -7,7 +7,7 @@ import {
   MAX_JSON_BYTES,
   searchSpeciesResponseSchema,
 } from '@fernlark/contract';
-import { callFunction, readRefusal } from '@fernlark/dev/server/testing/callFunction';
+import { callFunction, readErrorResponse } from '@fernlark/dev/server/testing/callFunction';
 import { createAnonymousUser, createSubscriberIdToken } from '@fernlark/dev/server/testing/emulatorUser';
 import {
   createChatRequest,
@@ -36,7 +36,7 @@ describe.each([
     ['an invalid body', { idToken, body: { unknownField: 1 } }, 400, invalidBodyCode],
     ['an oversized body', { idToken, body: Buffer.alloc(maxBodyBytes + 1) }, 413, 'payload_too_large'],
   ])('refuses %s', async (_caseName, options, status, code) => {
-    expect(await readRefusal(await callFunction(functionName, options))).toEqual({ status, code });
+    expect(await readErrorResponse(await callFunction(functionName, options))).toEqual({ status, code });
   });
 });
 

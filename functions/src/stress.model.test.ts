@@ -5,7 +5,7 @@ import { FAKE_PURCHASE_TOKENS } from '@fernlark/dev/fakePurchaseTokens';
 import { createDevFunctions } from '@fernlark/dev/server/createDevFunctions';
 import { type CallOptions, sendRequest } from '@fernlark/dev/server/testing/callFunction';
 import { createSubscriberIdToken } from '@fernlark/dev/server/testing/emulatorUser';
-import { serveFunction } from '@fernlark/dev/server/testing/loopbackServer';
+import { serveFunction } from '@fernlark/dev/server/testing/serveFunction';
 import { createChatRequest, createSquareImage, readSample } from '@fernlark/dev/server/testing/requestBodies';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -17,7 +17,7 @@ type Call = [FunctionName, CallOptions];
 
 const REQUEST_COUNT = 500;
 /** Allocator pools fill during these requests, so memory growth is measured after them. */
-const SETTLING_REQUEST_COUNT = 200;
+const WARM_UP_REQUEST_COUNT = 200;
 const CLIENT_COUNT = 4;
 const MAX_HEAP_GROWTH_MB = 20;
 const MAX_RESIDENT_GROWTH_MB = 200;
@@ -115,9 +115,9 @@ test(
       await Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
     }
 
-    await runConcurrently(STEPS.slice(0, SETTLING_REQUEST_COUNT));
+    await runConcurrently(STEPS.slice(0, WARM_UP_REQUEST_COUNT));
     const before = measureMemoryMb();
-    await runConcurrently(STEPS.slice(SETTLING_REQUEST_COUNT));
+    await runConcurrently(STEPS.slice(WARM_UP_REQUEST_COUNT));
     const after = measureMemoryMb();
     console.info('Memory in MB:', { before, after });
     expect(after.heap - before.heap).toBeLessThan(MAX_HEAP_GROWTH_MB);

@@ -15,25 +15,25 @@ import { formatShare } from './report';
 const GREY = 128;
 const RANDOM_SEED = 1;
 
-function greyOutBoxes({ pixels, width, height }: RgbImage, boxes: Box[]): RgbImage {
-  const greyedPixels = Uint8Array.from(pixels);
+function maskBoxes({ pixels, width, height }: RgbImage, boxes: Box[]): RgbImage {
+  const maskedPixels = Uint8Array.from(pixels);
   for (const { x, y, w, h } of boxes) {
     const left = Math.round(x * width);
     const right = Math.round((x + w) * width);
     for (let row = Math.round(y * height); row < Math.round((y + h) * height); row++) {
-      greyedPixels.fill(GREY, 3 * (row * width + left), 3 * (row * width + right));
+      maskedPixels.fill(GREY, 3 * (row * width + left), 3 * (row * width + right));
     }
   }
-  return { pixels: greyedPixels, width, height };
+  return { pixels: maskedPixels, width, height };
 }
 
-function moveBoxesAtRandom(boxes: Box[], seed: number): Box[] {
+function randomizeBoxPositions(boxes: Box[], seed: number): Box[] {
   const fractions = fc
     .sample(fc.noBias(fc.nat(1000)), { seed, numRuns: 2 * boxes.length })
     .map((value) => value / 1000);
   return boxes.map(({ w, h }, index) => {
-    const [across = 0, down = 0] = fractions.slice(2 * index);
-    return { x: across * (1 - w), y: down * (1 - h), w, h };
+    const [xFraction = 0, yFraction = 0] = fractions.slice(2 * index);
+    return { x: xFraction * (1 - w), y: yFraction * (1 - h), w, h };
   });
 }
 
@@ -60,15 +60,16 @@ async function evaluateMarks(filePaths: string[]): Promise<void> {
     labelLists.push(marks.map(({ label }) => label));
 
     const image = await decodeImage(bytes);
-    const measureWithout = (boxes: Box[]) =>
-      getProbability(classifier, greyOutBoxes(image, boxes), candidate.scientificName);
-    const probability = await measureWithout([]);
+    const getMaskedProbability = (boxes: Box[]) =>
+      getProbability(classifier, maskBoxes(image, boxes), candidate.scientificName);
+    const probability = await getMaskedProbability([]);
     // The catalog has renamed the classifier's taxon, so the deletion cannot be followed.
     if (probability === 0) continue;
     trials.push({
       area: marks.reduce((sum, mark) => sum + getArea(mark), 0),
-      markedShare: (await measureWithout(marks)) / probability,
-      randomShare: (await measureWithout(moveBoxesAtRandom(marks, RANDOM_SEED + index))) / probability,
+      markedShare: (await getMaskedProbability(marks)) / probability,
+      randomShare:
+        (await getMaskedProbability(randomizeBoxPositions(marks, RANDOM_SEED + index))) / probability,
     });
   }
 

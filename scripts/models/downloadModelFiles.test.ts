@@ -1,36 +1,35 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { listenOnLoopback } from '@fernlark/dev/server/testing/loopbackServer';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import type { DownloadSettings } from './downloadModelFile';
 import { downloadModelFiles } from './downloadModelFiles';
 import { MODEL_FILES, type ModelFile } from './modelManifest';
 
 const CONTENT = 'model weights';
+let serverUrl: string;
 let requestedPaths: string[];
 let temporaryDirectory: string;
 let settings: DownloadSettings;
 
-const server = createServer((request, response) => {
+function handleRequest(request: IncomingMessage, response: ServerResponse): void {
   requestedPaths.push(request.url ?? '');
   if (request.url === '/valid') response.end(CONTENT);
   else if (request.url === '/corrupt') response.end(CONTENT.toUpperCase());
   else if (request.url === '/oversized') response.end(CONTENT.repeat(2));
   else if (request.url === '/interrupted') response.write(CONTENT.slice(0, 4), () => response.destroy());
   else response.writeHead(403).end();
-});
+}
 
 function createModelFile(urlPaths: string[], fileName = 'model.onnx'): ModelFile {
-  const { port } = server.address() as AddressInfo;
   return {
     fileName,
     byteCount: CONTENT.length,
     sha256: createHash('sha256').update(CONTENT).digest('hex'),
-    urls: urlPaths.map((urlPath) => `http://127.0.0.1:${port}${urlPath}`),
+    urls: urlPaths.map((urlPath) => serverUrl + urlPath),
     author: 'Test',
     licence: 'CC0-1.0',
     isTestOnly: false,
@@ -46,10 +45,8 @@ async function writeModel(directory: string, content: string): Promise<void> {
   await writeFile(path.join(directory, 'model.onnx'), content);
 }
 
-beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
-afterAll(() => void server.close());
-
 beforeEach(async () => {
+  serverUrl = await listenOnLoopback(createServer(handleRequest));
   requestedPaths = [];
   temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'models-'));
   settings = {

@@ -1,5 +1,4 @@
-import path from 'node:path';
-import { ASSET_DIRECTORIES, REPOSITORY_DIRECTORY } from '../repositoryPaths';
+import { ASSET_DIRECTORIES, MODEL_MIRROR_DIRECTORY } from '../repositoryPaths';
 import { downloadModelFiles, type ModelFailure } from './downloadModelFiles';
 import { MODEL_FILES } from './modelManifest';
 import { convertPhotoModels } from './photo/convertPhotoModels';
@@ -8,13 +7,9 @@ const { modelDirectory } = ASSET_DIRECTORIES;
 
 /** Fills the model directory and converts the photo models, with progress on stdout. Returns the files that failed; see `formatModelFailures`. */
 export async function downloadModels(): Promise<ModelFailure[]> {
-  const mirrorDirectory = path.resolve(
-    REPOSITORY_DIRECTORY,
-    process.env.MODEL_MIRROR_DIRECTORY ?? '../shared/models',
-  );
   const failures = await downloadModelFiles(MODEL_FILES, {
     modelDirectory,
-    mirrorDirectory,
+    mirrorDirectory: MODEL_MIRROR_DIRECTORY,
     log: console.log,
   });
   try {

@@ -1,5 +1,6 @@
 import type { TaxonRecord } from '@fernlark/functions/src/photo/photoLabels';
 import { getNameKey } from '@fernlark/functions/src/species/nameIndex';
+import { getGenus } from '@fernlark/functions/src/species/taxon';
 import { readSourceRows } from '../species/sources/sourceFiles';
 
 export interface Checklists {
@@ -9,10 +10,6 @@ export interface Checklists {
   birdByEnglishName: Map<string, string>;
   /** Accepted scientific names by the binomial that a subspecies had as a full species. */
   birdByFormerSpecies: Map<string, string>;
-}
-
-export function getGenus(speciesName: string): string {
-  return speciesName.replace(/ .*/, '');
 }
 
 /** The clades of `supplementaryTaxa.tsv` that stand between the order Squamata and its families. */

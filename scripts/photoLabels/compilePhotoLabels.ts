@@ -13,8 +13,9 @@ import {
   taxonRecordSchema,
   type TaxonRecord,
 } from '@fernlark/functions/src/photo/photoLabels';
+import { getGenus } from '@fernlark/functions/src/species/taxon';
 import { ASSET_DIRECTORIES } from '../repositoryPaths';
-import { getGenus, readChecklists } from './checklists';
+import { readChecklists } from './checklists';
 import { deriveGroupName } from './groupNames';
 import { readBirdLabels, readInsectLabels, type ModelLabel } from './modelLabels';
 

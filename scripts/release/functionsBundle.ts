@@ -38,7 +38,7 @@ export async function createBundleDirectory(outputDirectory: string): Promise<vo
     private: true,
     type: 'module',
     main: 'index.js',
-    // Cloud Functions no longer deploys Node 20.
+    // Cloud Functions does not deploy Node 20.
     engines: { node: '22' },
     dependencies: REGISTRY_DEPENDENCIES,
     overrides: repositoryManifest.overrides,

@@ -4,8 +4,8 @@ import { taxonGroupSchema } from '@fernlark/contract';
 import { readPhotoLabels } from '@fernlark/functions/src/photo/photoLabels';
 import { loadProfileFiles } from '@fernlark/functions/src/species/profiles';
 import { getTableFilePath, loadSpeciesTable } from '@fernlark/functions/src/species/speciesTable';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
 import { compileTable } from './compileTable';
-import { ASSET_DIRECTORIES } from './directories';
 import { listSoundLabels } from './soundLabels';
 
 const { dataDirectory } = ASSET_DIRECTORIES;

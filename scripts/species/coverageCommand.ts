@@ -2,7 +2,8 @@ import { listPhotoAnswerTaxa } from '@fernlark/functions/src/photo/photoLabels';
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
 import { selectKeyFacts } from '@fernlark/functions/src/species/speciesInfo';
 import type { Taxon, TaxonLabel } from '@fernlark/functions/src/species/taxon';
-import { ASSET_DIRECTORIES } from './directories';
+import { rollup } from 'd3-array';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
 import { listSoundLabels } from './soundLabels';
 
 const LISTED_FAMILY_COUNT = 25;
@@ -43,11 +44,11 @@ function printLayerShares(taxa: Taxon[]): void {
 }
 
 function printUnprofiledFamilies(species: Taxon[]): void {
-  const labelCounts = new Map<string, number>();
-  for (const taxon of species.filter((candidate) => !hasFamilyProfile(candidate))) {
-    const familyName = findFamily(taxon)?.scientificName ?? 'no family';
-    labelCounts.set(familyName, (labelCounts.get(familyName) ?? 0) + 1);
-  }
+  const labelCounts = rollup(
+    species.filter((taxon) => !hasFamilyProfile(taxon)),
+    (members) => members.length,
+    (taxon) => findFamily(taxon)?.scientificName ?? 'no family',
+  );
   const largestFamilies = [...labelCounts]
     .sort(([, first], [, second]) => second - first)
     .slice(0, LISTED_FAMILY_COUNT);

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { listenOnLoopback } from '@fernlark/dev/server/testing/loopbackServer';
 import { getBundledPhotoPath } from '@fernlark/functions/src/species/speciesPhotos';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -19,22 +18,18 @@ function createPhotos(photoCount: number) {
   return Array.from({ length: photoCount }, (_, index) => ({ file: `${index}.jpg` }));
 }
 
-/** Starts a loopback stand-in for Commons. `respond` gets the number of earlier requests. */
+/** Starts a mock Commons server on loopback. `respond` gets the number of earlier requests. */
 async function startCommons(
   respond = (response: ServerResponse, _requestIndex: number) => void response.end(THUMBNAIL),
 ) {
   const requests: IncomingMessage[] = [];
   const server = createServer((request, response) => respond(response, requests.push(request) - 1));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   const directory = await mkdtemp(path.join(tmpdir(), 'photos-'));
-  onTestFinished(async () => {
-    server.close();
-    await rm(directory, { recursive: true });
-  });
+  onTestFinished(() => rm(directory, { recursive: true }));
   const settings: PhotoDownloadSettings = {
     photoDirectory: path.join(directory, 'photos'),
     mirrorDirectory: path.join(directory, 'mirror'),
-    commonsUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    commonsUrl: await listenOnLoopback(server),
     requestIntervalMs: 0,
     log: () => {},
   };
@@ -42,11 +37,16 @@ async function startCommons(
 }
 
 describe('downloadPhotoFiles', () => {
-  it('saves a standard thumbnail as a 400 px WebP', async () => {
+  it('requests a standard thumbnail with a descriptive User-Agent', async () => {
     const { requests, settings } = await startCommons();
     await downloadPhotoFiles([ROBIN], settings);
     expect(requests[0].url).toBe('/wiki/Special:FilePath/Robin_%26_worm%3F.jpg?width=500');
     expect(requests[0].headers['user-agent']).toMatch(/^FernlarkPhotoDownloader/);
+  });
+
+  it('saves the thumbnail as a 400 px WebP', async () => {
+    const { settings } = await startCommons();
+    await downloadPhotoFiles([ROBIN], settings);
     const metadata = await sharp(getBundledPhotoPath(settings.photoDirectory, ROBIN)).metadata();
     expect(metadata).toMatchObject({ format: 'webp', width: 400, height: 200 });
   });

@@ -1,5 +1,5 @@
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
-import { ASSET_DIRECTORIES, PHOTO_MIRROR_DIRECTORY } from './directories';
+import { ASSET_DIRECTORIES, PHOTO_MIRROR_DIRECTORY } from '../repositoryPaths';
 import { downloadPhotoFiles, type PhotoDownloadResult } from './downloadPhotoFiles';
 
 /**

@@ -4,7 +4,7 @@ import type { ProfileFile } from '@fernlark/functions/src/species/profiles';
 import type { TaxonRow } from '@fernlark/functions/src/species/speciesTable';
 import { GROUP_ROOT_NAMES, type TaxonRank } from '@fernlark/functions/src/species/taxon';
 import { CORRECTIONS } from './corrections';
-import { toOptionalList } from './sources/sourceFiles';
+import { toOptionalList } from './sources/cellValues';
 import { dedupeNames } from './speciesRows';
 
 export interface GroupedRow {

@@ -2,13 +2,14 @@ import { listProfiles, loadProfileFiles } from '@fernlark/functions/src/species/
 import type { SpeciesProfile } from '@fernlark/functions/src/species/profileSchema';
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
 import { describe, expect, it } from 'vitest';
-import { ASSET_DIRECTORIES } from './directories';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
 
 /** A table's value may lie this factor outside a profile's range: sources sample different populations. */
 const SIZE_TOLERANCE = 1.3;
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
 const profileFiles = loadProfileFiles(ASSET_DIRECTORIES.dataDirectory);
+const profiles = listProfiles(profileFiles);
 const speciesProfiles = profileFiles.flatMap(({ profile }) => profile.species);
 
 function findConflicts(
@@ -26,12 +27,14 @@ function findConflicts(
 }
 
 describe('the profiles and the species table', () => {
-  it('have one row for each profile, under the same common name', () => {
-    const profiles = listProfiles(profileFiles);
+  it('agree on each common name', () => {
     const mismatches = profiles.filter(
       ({ scientificName, commonName }) => catalog.findTaxon(scientificName)?.commonName !== commonName,
     );
     expect(mismatches.map(({ scientificName }) => scientificName)).toEqual([]);
+  });
+
+  it('have a separate row for each profile', () => {
     expect(new Set(profiles.map(({ scientificName }) => catalog.findTaxon(scientificName))).size).toBe(
       profiles.length,
     );

@@ -1,7 +1,7 @@
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
 import { describe, expect, it } from 'vitest';
-import { ASSET_DIRECTORIES } from './directories';
-import { findResultProblems } from './shownText';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
+import { findResultProblems } from './contentValidation';
 import { listSoundLabels } from './soundLabels';
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);

@@ -4,8 +4,8 @@ import { listProfiles, loadPopularGroups, loadProfileFiles } from '@fernlark/fun
 import { loadSpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
 import { getGenus, type TaxonLabel } from '@fernlark/functions/src/species/taxon';
 import { describe, expect, it } from 'vitest';
-import { ASSET_DIRECTORIES } from './directories';
-import { findResultProblems, findTextProblems } from './shownText';
+import { ASSET_DIRECTORIES } from '../repositoryPaths';
+import { findResultProblems, findTextProblems } from './contentValidation';
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
 const photoLabels = await listPhotoAnswerTaxa(ASSET_DIRECTORIES.dataDirectory);

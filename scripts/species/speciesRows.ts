@@ -4,7 +4,7 @@ import type { Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { CORRECTIONS } from './corrections';
 import type { BirdNetTaxonomy } from './sources/birdNetTaxonomy';
 import type { PhotoFinder } from './sources/photos';
-import { toOptionalList } from './sources/sourceFiles';
+import { toOptionalList } from './sources/cellValues';
 import type { SelectedSpecies, SpeciesRequest } from './speciesSelection';
 
 export interface SpeciesLookups {

@@ -30,6 +30,6 @@ export function callFunction(functionName: FunctionName, options: CallOptions): 
   return sendRequest(`${getFunctionsEmulatorUrl(LOOPBACK_HOST)}/${functionName}`, options);
 }
 
-export async function readRefusal(response: Response) {
+export async function readErrorResponse(response: Response) {
   return { status: response.status, code: errorResponseSchema.parse(await response.json()).error.code };
 }

@@ -17,9 +17,7 @@ Object.assign(process.env, OFFLINE_ENVIRONMENT, {
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${AUTH_EMULATOR_PORT}`,
   GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
 });
-export const adminAuth = getAdminAuth(
-  initializeAdminApp({ projectId: EMULATOR_PROJECT_ID }, 'emulator-admin'),
-);
+const adminAuth = getAdminAuth(initializeAdminApp({ projectId: EMULATOR_PROJECT_ID }, 'emulator-admin'));
 
 /** Signs in a new anonymous user, as a fresh installation of the app does. */
 export async function createAnonymousUser(): Promise<User> {

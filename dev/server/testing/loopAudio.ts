@@ -1,32 +1,5 @@
-import {
-  BufferSource,
-  BufferTarget,
-  EncodedAudioPacketSource,
-  EncodedPacketSink,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  type AudioCodec,
-  type EncodedPacket,
-  type OutputFormat,
-} from 'mediabunny';
-
-/** Writes `packets` as the only track of a file in `format`. */
-export async function muxPackets(
-  packets: EncodedPacket[],
-  codec: AudioCodec,
-  metadata: Parameters<EncodedAudioPacketSource['add']>[1],
-  format: OutputFormat,
-): Promise<Buffer> {
-  const source = new EncodedAudioPacketSource(codec);
-  const output = new Output({ format, target: new BufferTarget() });
-  output.addAudioTrack(source);
-  await output.start();
-  for (const packet of packets) await source.add(packet, metadata);
-  await output.finalize();
-  return Buffer.from(output.target.buffer ?? new ArrayBuffer(0));
-}
+import { BufferSource, EncodedPacketSink, Input, MP4, Mp4OutputFormat, type EncodedPacket } from 'mediabunny';
+import { muxPackets } from './muxPackets';
 
 /** Cuts or repeats an m4a file's packets to `durationSec`, without an encoder. */
 export async function loopAudio(m4a: Buffer, durationSec: number): Promise<Buffer> {

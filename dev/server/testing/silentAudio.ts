@@ -1,5 +1,5 @@
-import { muxPackets } from './loopAudio';
 import { EncodedPacket, Mp4OutputFormat, WebMOutputFormat, type OutputFormat } from 'mediabunny';
+import { muxPackets } from './muxPackets';
 
 const SAMPLE_RATE = 48_000;
 

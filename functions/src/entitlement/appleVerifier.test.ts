@@ -1,5 +1,10 @@
 import { generateKeyPairSync, X509Certificate } from 'node:crypto';
-import { APIError, AppStoreServerAPIClient, Status } from '@apple/app-store-server-library';
+import {
+  APIError,
+  AppStoreServerAPIClient,
+  Status,
+  VerificationException,
+} from '@apple/app-store-server-library';
 import { APPLICATION_ID, SUBSCRIPTION_PRODUCT_ID } from '@fernlark/contract';
 import { FAKE_PURCHASE_TOKENS } from '@fernlark/dev/fakePurchaseTokens';
 import { createAppleSigner } from '@fernlark/dev/server/testing/appleSigner';
@@ -153,5 +158,5 @@ test.each([401, 429, 503])('rejects when the API answers %i', async (status) => 
 test('rejects an API response with an untrusted signature', async () => {
   const signedTransactionInfo = signTransaction({}, untrustedSigner);
   const { verifyToken } = await startVerifier(createStatusResponse({ signedTransactionInfo }));
-  await expect(verifyToken(signTransaction())).rejects.toThrow();
+  await expect(verifyToken(signTransaction())).rejects.toThrow(VerificationException);
 });

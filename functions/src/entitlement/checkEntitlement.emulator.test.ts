@@ -1,6 +1,6 @@
 import { entitlementSchema } from '@fernlark/contract';
 import { FAKE_PURCHASE_TOKENS } from '@fernlark/dev/fakePurchaseTokens';
-import { callFunction, readRefusal } from '@fernlark/dev/server/testing/callFunction';
+import { callFunction, readErrorResponse } from '@fernlark/dev/server/testing/callFunction';
 import { createAnonymousUser } from '@fernlark/dev/server/testing/emulatorUser';
 import type { User } from 'firebase/auth';
 import { expect, test } from 'vitest';
@@ -24,7 +24,7 @@ async function getPaidCallStatus(user: User): Promise<number> {
 
 test.each([undefined, 'malformed'])('refuses the ID token %s', async (idToken) => {
   const response = await callFunction('checkEntitlement', { idToken, body: { proofs: [] } });
-  expect(await readRefusal(response)).toEqual({ status: 401, code: 'unauthorized' });
+  expect(await readErrorResponse(response)).toEqual({ status: 401, code: 'unauthorized' });
 });
 
 test('an active purchase unlocks the paid functions', async () => {
@@ -43,7 +43,7 @@ test.each([FAKE_PURCHASE_TOKENS.expired, 'unknown-token'])('%s locks a subscribe
 test('a store outage leaves the claim in place', async () => {
   const user = await createSubscriber();
   const response = await sendProof(user, FAKE_PURCHASE_TOKENS.storeOutage);
-  expect(await readRefusal(response)).toEqual({ status: 503, code: 'store_unavailable' });
+  expect(await readErrorResponse(response)).toEqual({ status: 503, code: 'store_unavailable' });
   expect(await getPaidCallStatus(user)).toBe(200);
 });
 

@@ -5,22 +5,22 @@ import type { VerifiedPurchase } from './purchaseVerifier';
 
 const NOW = Date.parse('2027-01-01T00:00:00Z');
 const HOUR_MS = 3_600_000;
-const OUTAGE = new ApiError('store_unavailable', 'The store gave no answer.');
+const OUTAGE = new ApiError('store_unavailable', 'The store request failed.');
 const writeClaims = vi.fn();
 
 function createPurchase(remainingHours: number, grantsAccess = true): VerifiedPurchase {
   return { purchaseId: 'purchase-token', grantsAccess, expiresAt: new Date(NOW + remainingHours * HOUR_MS) };
 }
 
-/** Checks one proof for each of `storeAnswers`. */
-function checkProofs(...storeAnswers: (VerifiedPurchase | ApiError | null)[]) {
-  const proofs = storeAnswers.map((_answer, index) => ({ store: 'apple' as const, token: String(index) }));
+/** Checks one proof for each of `storeResults`. */
+function checkProofs(...storeResults: (VerifiedPurchase | ApiError | null)[]) {
+  const proofs = storeResults.map((_result, index) => ({ store: 'apple' as const, token: String(index) }));
   return checkEntitlement('uid', proofs, {
     writeClaims,
     verifyPurchase: async ({ token }) => {
-      const answer = storeAnswers[Number(token)];
-      if (answer instanceof ApiError) throw answer;
-      return answer;
+      const result = storeResults[Number(token)];
+      if (result instanceof ApiError) throw result;
+      return result;
     },
   });
 }
@@ -70,8 +70,8 @@ test.each([
   ['an invalid proof', [null]],
   ['a refunded purchase', [createPurchase(48, false)]],
   ['a cancelled purchase past its expiry', [createPurchase(-1)]],
-])('removes the claims for %s', async (_caseName, storeAnswers) => {
-  expect((await checkProofs(...storeAnswers)).active).toBe(false);
+])('removes the claims for %s', async (_caseName, storeResults) => {
+  expect((await checkProofs(...storeResults)).active).toBe(false);
   expect(writeClaims).toHaveBeenCalledWith('uid', null);
 });
 

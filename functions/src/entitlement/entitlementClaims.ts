@@ -11,7 +11,7 @@ const entitlementClaimsSchema = z.object({
 });
 export type EntitlementClaims = z.infer<typeof entitlementClaimsSchema>;
 
-/** The lifetime carries a subscriber through a store outage, and bounds access after a refund. */
+/** `ENTITLEMENT_TRUST_MS` keeps access during a store outage, and bounds it after a refund. */
 export function createEntitlementClaims({ purchaseId, expiresAt }: VerifiedPurchase): EntitlementClaims {
   return {
     entitlementExpiresAt: Math.min(expiresAt.getTime(), Date.now() + ENTITLEMENT_TRUST_MS),

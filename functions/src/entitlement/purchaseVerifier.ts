@@ -12,7 +12,7 @@ export interface VerifiedPurchase {
 
 /**
  * Resolves to null when `proof` is not a purchase of the subscription.
- * Rejects with `store_unavailable` when the store gives no answer.
+ * Rejects with `store_unavailable` when the store request fails.
  */
 export type PurchaseVerifier = (proof: PurchaseProof) => Promise<VerifiedPurchase | null>;
 

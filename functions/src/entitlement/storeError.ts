@@ -14,6 +14,6 @@ export function createStoreUnavailableError(store: string, error: unknown): ApiE
   const errorType = error instanceof Error ? error.name : typeof error;
   return new ApiError(
     'store_unavailable',
-    `The ${store} store gave no answer (${errorType}, status ${getHttpStatus(error) ?? 'none'}).`,
+    `The ${store} store request failed (${errorType}, status ${getHttpStatus(error) ?? 'none'}).`,
   );
 }

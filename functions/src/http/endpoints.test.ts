@@ -31,6 +31,9 @@ test.each(['55.5,-3', '{"latitude":91,"longitude":0,"week":1}'])(
   },
 );
 
-test.each(Object.entries(endpoints))('%s has room for an offline backlog', (_functionName, endpoint) => {
-  expect(endpoint.maxRequestsPerHour).toBeGreaterThan(OFFLINE_BACKLOG_SIZE);
-});
+test.each(Object.entries(endpoints))(
+  'the rate limit of %s exceeds an offline backlog',
+  (_functionName, endpoint) => {
+    expect(endpoint.maxRequestsPerHour).toBeGreaterThan(OFFLINE_BACKLOG_SIZE);
+  },
+);

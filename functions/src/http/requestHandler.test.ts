@@ -1,5 +1,5 @@
-import { type CallOptions, readRefusal, sendRequest } from '@fernlark/dev/server/testing/callFunction';
-import { serveFunction } from '@fernlark/dev/server/testing/loopbackServer';
+import { type CallOptions, readErrorResponse, sendRequest } from '@fernlark/dev/server/testing/callFunction';
+import { serveFunction } from '@fernlark/dev/server/testing/serveFunction';
 import { ApiError } from '@fernlark/functions/src/apiError';
 import * as logger from 'firebase-functions/logger';
 import { expect, test, vi } from 'vitest';
@@ -33,7 +33,7 @@ test('accepts a body at the size limit', async () => {
 test('refuses a body over the size limit', async () => {
   const callEndpoint = await startEndpoint();
   const response = await callEndpoint({ body: Buffer.alloc(5) });
-  expect(await readRefusal(response)).toEqual({ status: 413, code: 'payload_too_large' });
+  expect(await readErrorResponse(response)).toEqual({ status: 413, code: 'payload_too_large' });
 });
 
 test('passes a missing body as an empty one', async () => {
@@ -45,7 +45,7 @@ test('shares the rate limit between the users of one purchase', async () => {
   const callEndpoint = await startEndpoint();
   await callEndpoint({ idToken: 'first:purchase' });
   const response = await callEndpoint({ idToken: 'second:purchase' });
-  expect(await readRefusal(response)).toEqual({ status: 429, code: 'rate_limited' });
+  expect(await readErrorResponse(response)).toEqual({ status: 429, code: 'rate_limited' });
   expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
 });
 
@@ -75,7 +75,7 @@ test('does not warm up for a user without an entitlement', async () => {
 
 test.each(['GET', 'PUT', 'DELETE'])('refuses %s where only POST is defined', async (method) => {
   const callEndpoint = await startEndpoint();
-  expect(await readRefusal(await callEndpoint({ method }))).toEqual({
+  expect(await readErrorResponse(await callEndpoint({ method }))).toEqual({
     status: 405,
     code: 'method_not_allowed',
   });

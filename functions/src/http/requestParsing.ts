@@ -2,7 +2,7 @@ import { ApiError } from '@fernlark/functions/src/apiError';
 import type { ZodType } from 'zod';
 
 /** Validates `value`, or throws `invalid_request`. The message names `inputName` and each invalid field. */
-export function parseInput<Value>(schema: ZodType<Value>, value: unknown, inputName: string): Value {
+function parseInput<Value>(schema: ZodType<Value>, value: unknown, inputName: string): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const problems = result.error.issues.map(

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { rangeSchema } from './traitsSchema';
 
 /** Prose in which each measurement is a token such as `{12-14 cm}`; see `formatMeasurements`. */
 const proseSchema = z.string().min(1);
-const rangeSchema = z.tuple([z.number().positive(), z.number().positive()]);
 
 const topicsSchema = z.strictObject({
   appearance: proseSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const positiveSchema = z.number().positive();
 /** The minimum and the maximum, which are equal for a single value. */
-const rangeSchema = z.tuple([positiveSchema, positiveSchema]);
+export const rangeSchema = z.tuple([positiveSchema, positiveSchema]);
 
 const foodSchema = z.enum([
   'invertebrates',

@@ -1,14 +1,8 @@
 import type { Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { summariseCountryCodes } from './regions';
 import { parseIucnCategory } from './sharedTraits';
-import {
-  indexSourceRows,
-  parseQuantity,
-  parseRange,
-  readSourceRows,
-  splitCell,
-  type SourceRow,
-} from './sourceFiles';
+import { parseQuantity, parseRange, splitCell } from './cellValues';
+import { indexSourceRows, readSourceRows, type SourceRow } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 const ENGLISH_NAME = /^[a-z' -]*(frog|froglet|toad|toadlet|salamander|newt|caecilian|spadefoot)$/i;

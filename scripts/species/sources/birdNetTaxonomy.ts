@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { indexSourceRows, parseQuantity, readSourceRows, readSourceText, splitCell } from './sourceFiles';
+import { parseQuantity, splitCell } from './cellValues';
+import { indexSourceRows, readSourceRows, readSourceText } from './sourceFiles';
 
 export interface BirdNetTaxonomy {
   /** Returns the older scientific names of the species that BirdNET calls `name`. */

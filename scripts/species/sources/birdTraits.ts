@@ -1,13 +1,7 @@
 import type { Food, Habitat, Nest, Stratum, Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { createDietTraits } from './sharedTraits';
-import {
-  parseNarrowRange,
-  parseQuantity,
-  parseRange,
-  splitCell,
-  toOptionalList,
-  type SourceRow,
-} from './sourceFiles';
+import { parseNarrowRange, parseQuantity, parseRange, splitCell, toOptionalList } from './cellValues';
+import type { SourceRow } from './sourceFiles';
 
 export interface BirdRows {
   birdbase: SourceRow | undefined;

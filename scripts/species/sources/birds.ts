@@ -1,6 +1,7 @@
 import { getBirdTraits } from './birdTraits';
 import { parseIucnCategory } from './sharedTraits';
-import { indexSourceRows, parseQuantity, readSourceRows, type SourceRow } from './sourceFiles';
+import { parseQuantity } from './cellValues';
+import { indexSourceRows, readSourceRows, type SourceRow } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 /** BIRDBASE lists each species under the names of four checklists. */

@@ -1,11 +1,7 @@
 import type { Habitat } from '@fernlark/functions/src/species/traitsSchema';
-import {
-  parseQuantity,
-  parseNarrowRange,
-  readSourceRows,
-  toOptionalList,
-  type SourceRow,
-} from './sourceFiles';
+import { group } from 'd3-array';
+import { parseQuantity, parseNarrowRange, toOptionalList } from './cellValues';
+import { readSourceRows } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 const HOST_PLANT_NAMES: Record<string, string> = {
@@ -66,10 +62,7 @@ function loadButterflies(): SourceSpecies[] {
 
 /** The source has one row for each value of a species' traits. */
 function loadDragonflies(): SourceSpecies[] {
-  const rowsByName = new Map<string, SourceRow[]>();
-  for (const row of readSourceRows('traits/opdb.csv')) {
-    rowsByName.set(row('GenusSpecies'), [...(rowsByName.get(row('GenusSpecies')) ?? []), row]);
-  }
+  const rowsByName = group(readSourceRows('traits/opdb.csv'), (row) => row('GenusSpecies'));
   return [...rowsByName].map(([name, rows]) => ({
     ...INSECT_DEFAULTS,
     name,

@@ -1,7 +1,8 @@
 import type { Food, Stratum, Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { summariseRange } from './regions';
 import { createDietTraits, parseIucnCategory } from './sharedTraits';
-import { indexSourceRows, parseQuantity, readSourceRows, splitCell, type SourceRow } from './sourceFiles';
+import { parseQuantity, splitCell } from './cellValues';
+import { indexSourceRows, readSourceRows, type SourceRow } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 /** The share of unspecified vertebrates (Diet-Vunk) is left out: it names no food. */
@@ -53,7 +54,7 @@ function getEltonTraits(elton: SourceRow): Traits {
 }
 
 /** Some of COMBINE's lengths include the tail or belong to a newborn. */
-function hasPlausibleBuild(massG: number, lengthCm: number): boolean {
+function hasPlausibleProportions(massG: number, lengthCm: number): boolean {
   const slenderness = lengthCm / Math.cbrt(massG);
   return slenderness >= MIN_SLENDERNESS && slenderness <= MAX_SLENDERNESS;
 }
@@ -65,7 +66,7 @@ function getCombineTraits(combine: SourceRow): Traits {
   const bearsLiveYoung = litterSize !== undefined && combine('order') !== 'Monotremata';
   return {
     massG,
-    lengthCm: massG && lengthCm && hasPlausibleBuild(massG, lengthCm) ? lengthCm : undefined,
+    lengthCm: massG && lengthCm && hasPlausibleProportions(massG, lengthCm) ? lengthCm : undefined,
     ...(bearsLiveYoung && {
       bearsLiveYoung,
       // The table holds a mean: 1.1 is a single young, and 3.5 is three or four.

@@ -1,5 +1,5 @@
 import { continents, countries, type TCountryCode } from 'countries-list';
-import { toOptionalList } from './sourceFiles';
+import { toOptionalList } from './cellValues';
 
 /** A longer list of countries gives way to their continents. */
 const MAX_COUNTRY_COUNT = 5;

@@ -1,13 +1,7 @@
 import type { Habitat, Stratum, Traits } from '@fernlark/functions/src/species/traitsSchema';
 import { parseIucnCategory } from './sharedTraits';
-import {
-  parseQuantity,
-  parseRange,
-  readSourceRows,
-  splitCell,
-  toOptionalList,
-  type SourceRow,
-} from './sourceFiles';
+import { parseQuantity, parseRange, splitCell, toOptionalList } from './cellValues';
+import { readSourceRows, type SourceRow } from './sourceFiles';
 import type { SourceSpecies } from './sourceSpecies';
 
 const TOTAL_LENGTH_COLUMN = 'Maximum total length ("TL", mm)';

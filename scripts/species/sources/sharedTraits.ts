@@ -1,5 +1,6 @@
 import type { Food, Traits } from '@fernlark/functions/src/species/traitsSchema';
-import { indexSourceRows, parseQuantity, readSourceRows, toOptionalList } from './sourceFiles';
+import { parseQuantity, toOptionalList } from './cellValues';
+import { indexSourceRows, readSourceRows } from './sourceFiles';
 
 type IucnCategory = NonNullable<Traits['iucnCategory']>;
 

@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Range } from '@fernlark/functions/src/species/traitsSchema';
 import { parse } from 'csv-parse/sync';
-import { SOURCE_DIRECTORY } from '../directories';
+import { SPECIES_SOURCE_DIRECTORY } from '../../repositoryPaths';
 
 /** Returns the cell of `column`, and throws when the table has no such column. */
 export type SourceRow = (column: string) => string;
 
 export function readSourceText(relativePath: string): string {
-  return readFileSync(path.join(SOURCE_DIRECTORY, relativePath), 'utf8');
+  return readFileSync(path.join(SPECIES_SOURCE_DIRECTORY, relativePath), 'utf8');
 }
 
 export function readSourceRows(relativePath: string): SourceRow[] {
@@ -27,35 +26,4 @@ export function indexSourceRows(rows: SourceRow[], getName: (row: SourceRow) => 
   const rowsByName = new Map(rows.toReversed().map((row) => [getName(row), row]));
   return (names) =>
     names.map((name) => name && rowsByName.get(name)).find((row) => typeof row === 'function');
-}
-
-/** Returns a positive number to three significant digits. The tables mark a gap with a blank, text or -999. */
-export function parseQuantity(cell: string | undefined, scale = 1): number | undefined {
-  const value = Number(cell?.replace(',', '.')) * scale;
-  return value > 0 ? Number(value.toPrecision(3)) : undefined;
-}
-
-/** Returns the smallest and the largest of the quantities in `cells`. */
-export function parseRange(...cells: string[]): Range | undefined {
-  const bounds = cells.map((cell) => parseQuantity(cell)).filter((bound) => bound !== undefined);
-  return bounds.length > 0 ? [Math.min(...bounds), Math.max(...bounds)] : undefined;
-}
-
-/** For a quantity that varies little within a species. Bounds further apart than a factor of two hold a typing error. */
-export function parseNarrowRange(...cells: string[]): Range | undefined {
-  const range = parseRange(...cells);
-  return range && range[1] <= 2 * range[0] ? range : undefined;
-}
-
-export function splitCell(cell: string | undefined, separator: string): string[] {
-  return (cell ?? '')
-    .split(separator)
-    .map((item) => item.trim())
-    .filter(Boolean);
-}
-
-/** Returns the distinct values, or undefined when there are none, so that the table omits the field. */
-export function toOptionalList<Value>(values: (Value | undefined)[]): Value[] | undefined {
-  const distinctValues = [...new Set(values)].filter((value) => value !== undefined);
-  return distinctValues.length > 0 ? distinctValues : undefined;
 }

@@ -20,7 +20,7 @@ function createFields(ageHours: number, distanceMetres: number, bearing: number)
 }
 
 /** Finds of several days and groups. The first three form a cluster on the map. */
-export async function createSampleLog(): Promise<FindSeed[]> {
+export async function createSampleFinds(): Promise<FindSeed[]> {
   return [
     await createSoundSeed('robin', {
       ...createFields(0, 0, 0),
