@@ -18,6 +18,7 @@ import {
   getFindRows,
   getHeading,
   getPins,
+  getResultHeading,
   getSheet,
   getText,
 } from './support/locators';
@@ -50,7 +51,7 @@ test('2. Ten seconds of robin song give a bird with a percentage within 25 s', a
   await openHome(page);
   await recordSound(page, 'robin', 10);
 
-  await expect(getHeading(page, 'Result')).toBeVisible({ timeout: REQUEST_TIMEOUT_MS });
+  await expect(getResultHeading(page)).toBeVisible({ timeout: REQUEST_TIMEOUT_MS });
   await expect(page.getByRole('radio').first()).toContainText(/European Robin.*Bird.*\d+\s%/);
 });
 

@@ -1,11 +1,9 @@
 import type { KeyValueStore } from '@fernlark/mobile/app/dependencies';
 
 /** Android writes a larger value, and then fails every read of it. */
-export const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 /** The limit that the app's config gives Android's database. */
-export const MAX_DATABASE_BYTES = 1024 * 1024 * 1024;
-
-export type MemoryKeyValueStore = ReturnType<typeof createMemoryKeyValueStore>;
+const MAX_DATABASE_BYTES = 1024 * 1024 * 1024;
 
 /** AsyncStorage in memory, with Android's limits. Sizes count UTF-8 bytes, as SQLite does. */
 export function createMemoryKeyValueStore() {

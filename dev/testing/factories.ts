@@ -7,7 +7,7 @@ import type {
 import { createPendingFind, type Find } from '@fernlark/mobile/app/datatypes/find';
 import { randomUUID } from 'node:crypto';
 
-export const IMAGE_DATA_URL = 'data:image/webp;base64,UklGRg==';
+const IMAGE_DATA_URL = 'data:image/webp;base64,UklGRg==';
 export const LONDON = { latitude: 51.5072, longitude: -0.1276 };
 
 export const ROBIN = {

@@ -106,6 +106,11 @@ export function typeText(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
+/** The title of the top stack screen. The native header draws it, so it is a prop and not a text element. */
+export function getHeaderTitle(): string {
+  return screen.UNSAFE_getAllByType('RNSScreenStackHeaderConfig').at(-1).props.title;
+}
+
 export function getHeading(name: string | RegExp) {
   return screen.getByRole('heading', { name });
 }

@@ -7,7 +7,7 @@ import {
   startRecording,
   takePhoto,
 } from '../support/actions';
-import { getButton, getFeatureBoxes, getHeading } from '../support/locators';
+import { getButton, getFeatureBoxes, getResultHeading } from '../support/locators';
 import { openHome } from '../support/previewState';
 import {
   holdRequests,
@@ -29,7 +29,7 @@ test('home, recorder and sound result', async ({ page, capture }) => {
   await startRecording(page, 'robin', 5);
   await capture('recorder', 'Stop');
   // On a slow machine the recording has reached its limit by now.
-  await getButton(page, 'Stop').or(getHeading(page, 'Result')).click();
+  await getButton(page, 'Stop').or(getResultHeading(page)).click();
   await capture('result-sound', page.getByRole('radio'));
   await capture('result-sound-facts', 'Key facts', { scroll: 'start' });
   await capture('result-sound-tips', 'Observation tips', { scroll: 'start' });

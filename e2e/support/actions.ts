@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { getButton, getHeading, getSheet } from './locators';
+import { getButton, getResultHeading, getSheet } from './locators';
 import { setMicrophoneInput } from './captureDevices';
 
 export function pressButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
@@ -50,7 +50,7 @@ export async function takePhoto(page: Page): Promise<void> {
 }
 
 export function waitForResult(page: Page): Promise<void> {
-  return getHeading(page, 'Result').waitFor();
+  return getResultHeading(page).waitFor();
 }
 
 export async function getBoundingBox(locator: Locator) {

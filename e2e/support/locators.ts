@@ -8,6 +8,11 @@ export function getHeading(page: Page, name: string | RegExp): Locator {
   return page.getByRole('heading', { name, exact: true });
 }
 
+/** The title counts the animals when a recording has several confident candidates. */
+export function getResultHeading(page: Page): Locator {
+  return getHeading(page, /^(Result|\d animals heard)$/);
+}
+
 /** Screens beneath the current one stay in the document, so the match is limited to visible text. */
 export function getText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true });

@@ -41,6 +41,12 @@ export function getFindTitle({ species, status, failureReason }: Find): string {
   return failureReason === 'noAnimal' ? i18n.t('failure.noAnimal.title') : i18n.t('find.failed');
 }
 
+/** What happens next to a pending find. */
+export function getPendingText({ isSending, isOnline }: { isSending: boolean; isOnline: boolean }): string {
+  if (isSending) return i18n.t('find.identifying');
+  return i18n.t(isOnline ? 'find.retriesSoon' : 'find.waitsForConnection');
+}
+
 /** What to do after a failure. For a find without an animal, it also says what was there instead. */
 export function getFailureAdvice(find: Find, reason: FailureReason): string {
   if (reason !== 'noAnimal') return i18n.t(`failure.${reason}.message`);

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type InfoTopic = 'aboutAi' | 'privacy' | 'terms' | 'credits';
+type InfoTopic = 'aboutAi' | 'privacy' | 'terms' | 'credits';
 
 export type TabParamList = {
   Identify: undefined;

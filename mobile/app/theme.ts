@@ -41,7 +41,7 @@ const darkColors: typeof lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type AppTheme = MD3Theme & { colors: typeof lightColors };
+type AppTheme = MD3Theme & { colors: typeof lightColors };
 
 /** Colours on spectrograms, photos and the camera, which are the same in both themes. */
 export const MEDIA_COLORS = {
@@ -89,6 +89,8 @@ export const TEXT_STYLES = StyleSheet.create({
 
 export const LAYOUT = StyleSheet.create({
   fill: { flex: 1 },
+  /** Takes the free space, and never shrinks below its content. */
+  grow: { flexGrow: 1 },
   centred: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },

@@ -19,13 +19,13 @@ const MESSAGE_BOTTOM_OFFSET = 68;
 
 interface OpenQuestion extends Omit<ChoiceRequest<string>, 'choices'> {
   buttons: ButtonProps[];
-  dismiss: () => void;
+  onDismiss: () => void;
 }
 
-function QuestionSheet({ title, message, buttons, dismissLabel, dismiss }: OpenQuestion) {
+function QuestionSheet({ title, message, buttons, dismissLabel, onDismiss }: OpenQuestion) {
   const { t } = useTranslation();
   return (
-    <Sheet onDismiss={dismiss}>
+    <Sheet onDismiss={onDismiss}>
       <ScrollView contentContainerStyle={[LAYOUT.padded, styles.question]}>
         <AppText role="heading" variant="large" isCentred>
           {title}
@@ -39,7 +39,7 @@ function QuestionSheet({ title, message, buttons, dismissLabel, dismiss }: OpenQ
           {buttons.map((button) => (
             <Button key={button.label} {...button} />
           ))}
-          <Button variant="text" label={dismissLabel ?? t('common.cancel')} onPress={dismiss} />
+          <Button variant="text" label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
         </View>
       </ScrollView>
     </Sheet>
@@ -58,16 +58,19 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
       askChoice: ({ choices, ...texts }, signal) =>
         new Promise((resolve) => {
           if (signal?.aborted) return resolve(null);
-          const dismiss = () => close(null);
-          const close: typeof resolve = (value) => {
-            signal?.removeEventListener('abort', dismiss);
+          const dismissSheet = () => closeSheet(null);
+          const closeSheet: typeof resolve = (value) => {
+            signal?.removeEventListener('abort', dismissSheet);
             setQuestion(null);
             resolve(value);
           };
-          const buttons = choices.map(({ value, ...button }) => ({ ...button, onPress: () => close(value) }));
-          signal?.addEventListener('abort', dismiss);
+          const buttons = choices.map(({ value, ...button }) => ({
+            ...button,
+            onPress: () => closeSheet(value),
+          }));
+          signal?.addEventListener('abort', dismissSheet);
           Keyboard.dismiss();
-          setQuestion({ ...texts, buttons, dismiss });
+          setQuestion({ ...texts, buttons, onDismiss: dismissSheet });
         }),
       showMessage: setMessage,
       runAction(action, failureText = t('common.saveFailed')) {

@@ -5,6 +5,7 @@ import {
   formatDayAndTime,
   formatTime,
   getFindTitle,
+  getPendingText,
 } from '@fernlark/mobile/app/formatting';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useIsOnline, useQueueStatus, useServices } from '@fernlark/mobile/app/hooks/useServices';
@@ -60,9 +61,7 @@ export function FindRow({ find, showsTimeOnly, onOpen, onDelete }: FindRowProps)
   const title = getFindTitle(find);
   const date = showsTimeOnly ? formatTime(find.createdAt) : formatDayAndTime(find.createdAt);
   const confidence = find.species && formatConfidence(find.species.confidence);
-  const pendingStep = isSending
-    ? t('find.identifying')
-    : t(isOnline ? 'find.retriesSoon' : 'find.waitsForConnection');
+  const pendingStep = getPendingText({ isSending, isOnline });
   const nextStep = { identified: null, pending: pendingStep, failed: t('find.nameByHand') }[find.status];
   const lowConfidence =
     find.species && isLowConfidence(find.species.confidence) ? t('candidate.lowConfidence') : null;

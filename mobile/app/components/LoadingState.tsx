@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 export function LoadingState({ label }: { label: string }) {
   const { colors } = useAppTheme();
   return (
-    <View style={[LAYOUT.centred, LAYOUT.padded, { flexGrow: 1 }]}>
+    <View style={[LAYOUT.centred, LAYOUT.padded, LAYOUT.grow]}>
       <ActivityIndicator size="large" color={colors.action} aria-label={label} />
       <AppText color="secondaryText" isCentred>
         {label}

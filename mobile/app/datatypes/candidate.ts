@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import type { Find } from './find';
 
-export const candidateSchema = z.object({
+const candidateSchema = z.object({
   id: z.uuid(),
   findId: z.uuid(),
   commonName: z.string(),

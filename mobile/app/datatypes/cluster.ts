@@ -3,7 +3,7 @@ import { getPosition, type Find } from './find';
 import { createProjection, type MapRegion, type Size } from './mapRegion';
 import type { Position } from './position';
 
-export const CLUSTER_DISTANCE_POINTS = 60;
+const CLUSTER_DISTANCE_POINTS = 60;
 
 const VIEW_MARGIN_POINTS = 2 * CLUSTER_DISTANCE_POINTS;
 const EQUATOR_METRES_PER_DEGREE = 111_319.5;

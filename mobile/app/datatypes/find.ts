@@ -4,7 +4,7 @@ import { positionSchema, type Position } from './position';
 
 export const MAX_NOTES_LENGTH = 500;
 
-export const failureReasonSchema = z.enum([
+const failureReasonSchema = z.enum([
   'offline',
   'timeout',
   'unauthorized',
@@ -26,7 +26,7 @@ const chosenSpeciesSchema = z.object({
   confidence: z.number().nullable(),
   photoPath: z.string().nullable(),
 });
-export type ChosenSpecies = z.infer<typeof chosenSpeciesSchema>;
+type ChosenSpecies = z.infer<typeof chosenSpeciesSchema>;
 
 const galleryOriginSchema = z.object({
   position: positionSchema.nullable(),

@@ -16,7 +16,7 @@ export interface Point {
 }
 
 /** About one kilometre across. */
-export const STREET_LONGITUDE_DELTA = 0.012;
+const STREET_LONGITUDE_DELTA = 0.012;
 export const WORLD_REGION: MapRegion = { latitude: 25, longitude: 0, longitudeDelta: 120 };
 
 const MAX_MERCATOR_LATITUDE = 85;

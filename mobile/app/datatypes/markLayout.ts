@@ -15,7 +15,7 @@ const LABEL_PADDING = 20;
 const LABEL_CHARACTER_WIDTH = 7.2;
 
 /** The rectangle that an image of `aspectRatio` fills when it is centred and fitted into `frame`. */
-export function getImageRectangle(aspectRatio: number, frame: Size): Rectangle {
+function getImageRectangle(aspectRatio: number, frame: Size): Rectangle {
   const width = Math.min(frame.width, frame.height * aspectRatio);
   const height = width / aspectRatio;
   return { x: (frame.width - width) / 2, y: (frame.height - height) / 2, width, height };

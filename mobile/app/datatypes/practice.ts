@@ -14,13 +14,13 @@ export interface PracticeQuestion {
   options: IdentifiedFind[];
 }
 
-export function getPracticeFinds(finds: readonly Find[]): IdentifiedFind[] {
+function getPracticeFinds(finds: readonly Find[]): IdentifiedFind[] {
   return finds
     .filter(isIdentified)
     .filter((find) => find.method === 'sound' && !isLowConfidence(find.species.confidence));
 }
 
-function shuffle<Item>(items: Item[]): Item[] {
+function shuffleItems<Item>(items: Item[]): Item[] {
   return items
     .map((item) => ({ item, sortKey: Math.random() }))
     .sort((first, second) => first.sortKey - second.sortKey)
@@ -38,10 +38,10 @@ export function createPracticeRound(finds: readonly Find[], now: Date): Practice
   const practiceFinds = getPracticeFinds(finds);
   const speciesFinds = listSpecies(practiceFinds).map(({ firstFind }) => firstFind);
   if (speciesFinds.length < MIN_PRACTICE_SPECIES_COUNT) return [];
-  const dueFinds = shuffle(practiceFinds)
+  const dueFinds = shuffleItems(practiceFinds)
     .sort((first, second) => getDueTime(first, now.getTime()) - getDueTime(second, now.getTime()))
     .slice(0, MAX_QUESTION_COUNT);
-  return shuffle(dueFinds).map((find) => {
+  return shuffleItems(dueFinds).map((find) => {
     // Another animal of the same recording would be a right answer too; such finds share `createdAt`.
     const audibleNames = practiceFinds
       .filter(({ createdAt }) => createdAt === find.createdAt)
@@ -52,8 +52,8 @@ export function createPracticeRound(finds: readonly Find[], now: Date): Practice
     const absentSpecies = otherSpecies.filter(
       ({ species }) => !audibleNames.includes(species.scientificName),
     );
-    const distractors = shuffle(absentSpecies.length > 0 ? absentSpecies : otherSpecies);
-    return { find, options: shuffle([find, ...distractors.slice(0, MAX_OPTION_COUNT - 1)]) };
+    const distractors = shuffleItems(absentSpecies.length > 0 ? absentSpecies : otherSpecies);
+    return { find, options: shuffleItems([find, ...distractors.slice(0, MAX_OPTION_COUNT - 1)]) };
   });
 }
 

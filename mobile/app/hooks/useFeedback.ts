@@ -16,7 +16,7 @@ export interface ChoiceRequest<Value extends string> {
   dismissLabel?: string;
 }
 
-export interface Feedback {
+interface Feedback {
   /** Opens a sheet. Resolves to null when the user dismisses it or the calling component unmounts. */
   askChoice: <Value extends string>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   showMessage: (text: string) => void;

@@ -14,12 +14,10 @@ export function useIdentification(find: Find) {
     queryFn: () => repository.readIdentification(find),
     placeholderData: keepPreviousData,
   });
-  // The user's own pick stands in for the model's candidate of the same name.
+  // A manually chosen species replaces the model's candidate of the same name.
+  const manualSpeciesName = find.species?.confidence === null ? find.species.commonName : null;
   const candidates = getListedCandidates(data?.candidates ?? [], find.chosenCandidateId).filter(
-    ({ id, commonName }) =>
-      id === find.chosenCandidateId ||
-      find.species?.confidence !== null ||
-      commonName !== find.species.commonName,
+    ({ id, commonName }) => id === find.chosenCandidateId || commonName !== manualSpeciesName,
   );
   return {
     isError,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback, type Choice } from './useFeedback';
 import { useServices } from './useServices';
 
-export interface LocationDecision {
+interface LocationDecision {
   changes: Partial<Find>;
   needsManualPin: boolean;
 }

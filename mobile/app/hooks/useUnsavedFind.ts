@@ -21,7 +21,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
   const { askChoice, runAction, showMessage } = useFeedback();
   const chooseLocation = useLocationChoice();
   const [activity, setActivity] = useState<'asking' | 'saving' | 'leaving' | null>(null);
-  const leave = useLeaveGuard(true, () => askBeforeLeaving());
+  const leaveScreen = useLeaveGuard(true, () => askBeforeLeaving());
   const saveLabel = find.species ? t('common.save') : t('analyzing.saveForLater');
 
   /** `operation` resolves to whether the screen is being left. */
@@ -70,8 +70,8 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
     const findIds = [find.id, ...(await addExtraFinds())];
     playLightHaptic();
     showMessage(getSavedMessage());
-    services.queue.release(find.id);
-    leave(() => {
+    services.queue.resumeFind(find.id);
+    leaveScreen(() => {
       navigation.dispatch(StackActions.popToTop());
       if (decision.needsManualPin) navigation.navigate('PinPicker', { findIds });
     });
@@ -80,7 +80,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
 
   function discardFind(nextScreen?: 'Recorder' | 'PhotoSource'): void {
     setActivity('leaving');
-    leave(() => {
+    leaveScreen(() => {
       navigation.dispatch(StackActions.popToTop());
       if (nextScreen) navigation.navigate(nextScreen);
       runAction(() => services.deleteFind(find.id), t('delete.failed'));
@@ -89,7 +89,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
 
   function askBeforeLeaving(): void {
     runActivity('asking', async () => {
-      services.queue.hold(find.id);
+      services.queue.suspendFind(find.id);
       const choice = await askChoice({
         title: find.species ? t('save.leaveTitle') : t(`analyzing.leaveTitle.${find.method}`),
         choices: [
@@ -112,7 +112,7 @@ export function useUnsavedFind(find: Find, extraCandidates: Candidate[] = []) {
   return {
     isBusy: activity !== null,
     isSaving: activity === 'saving',
-    leave,
+    leaveScreen,
     askBeforeLeaving,
     save: () => runActivity('saving', saveFind),
     discard: discardFind,

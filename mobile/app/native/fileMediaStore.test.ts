@@ -54,11 +54,16 @@ test('reads a missing file as null', async () => {
   expect(await store.get('missing.m4a')).toBeNull();
 });
 
-test('removes a file, and ignores a missing one', async () => {
+test('removes a file', async () => {
   await store.put('find.m4a', BYTES);
   await store.remove('find.m4a');
-  await store.remove('find.m4a');
   expect(await store.list()).toEqual([]);
+});
+
+test('ignores the removal of a missing file', async () => {
+  await store.put('find.m4a', BYTES);
+  await store.remove('find.m4a');
+  await expect(store.remove('find.m4a')).resolves.toBeUndefined();
 });
 
 test('removes one temporary file', () => {

@@ -19,12 +19,12 @@ function getOutcomeOfError(error: unknown): PurchaseOutcome | undefined {
 }
 
 /** Called before every operation: it returns at once when connected, and Play drops idle connections. */
-async function connect(): Promise<void> {
+async function connectToStore(): Promise<void> {
   if (!(await Iap.initConnection())) throw new Error('The store connection could not be opened.');
 }
 
 async function fetchSubscription(): Promise<Iap.ProductSubscription | undefined> {
-  await connect();
+  await connectToStore();
   const products = (await Iap.fetchProducts({ skus: [SUBSCRIPTION_PRODUCT_ID], type: 'subs' })) ?? [];
   return products.find((product) => product.type === 'subs');
 }
@@ -71,7 +71,7 @@ export const storeBillingClient: BillingClient = {
   },
 
   async getPurchases() {
-    await connect();
+    await connectToStore();
     return Platform.OS === 'ios' ? getApplePurchases() : getGooglePurchases();
   },
 
@@ -87,7 +87,7 @@ export const storeBillingClient: BillingClient = {
 
   async restore() {
     try {
-      await connect();
+      await connectToStore();
       await Iap.restorePurchases();
       return 'completed';
     } catch (error) {
@@ -105,7 +105,7 @@ export const storeBillingClient: BillingClient = {
   },
 
   async openSubscriptionManagement() {
-    await connect();
+    await connectToStore();
     await Iap.deepLinkToSubscriptions({
       skuAndroid: SUBSCRIPTION_PRODUCT_ID,
       packageNameAndroid: APPLICATION_ID,

@@ -1,4 +1,4 @@
-import { IconButton } from '@fernlark/mobile/app/components/IconButton';
+import { BackButton } from '@fernlark/mobile/app/components/BackButton';
 import { useEntitlement } from '@fernlark/mobile/app/hooks/useServices';
 import type { StackParamList } from '@fernlark/mobile/app/routes';
 import { AnalyzingScreen } from '@fernlark/mobile/app/screens/analyzing/AnalyzingScreen';
@@ -41,14 +41,7 @@ export function RootNavigator() {
             fullScreenGestureEnabled: false,
             headerTitleAlign: 'center',
             headerTitleStyle: { ...TEXT_STYLES.heading, fontFamily: 'System' },
-            headerLeft: () => (
-              <IconButton
-                icon="chevron-left"
-                size={32}
-                label={t('common.back')}
-                onPress={() => navigation.goBack()}
-              />
-            ),
+            headerLeft: () => <BackButton onPress={() => navigation.goBack()} />,
           })}
         >
           {access === 'granted' ? (

@@ -10,7 +10,7 @@ import type { ScreenProps } from '@fernlark/mobile/app/routes';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
   return (
     <Screen>
       <OfflineBanner />
-      <ScrollView contentContainerStyle={[LAYOUT.padded, styles.growing]}>
-        <View style={[LAYOUT.centred, LAYOUT.padded, styles.growing]}>
+      <ScrollView contentContainerStyle={[LAYOUT.padded, LAYOUT.grow]}>
+        <View style={[LAYOUT.centred, LAYOUT.padded, LAYOUT.grow]}>
           <SpotIllustration name="camera" size={Math.min(180, height / 6)} />
           <AppText role="heading" variant="large" isCentred>
             {t('photoSource.heading')}
@@ -51,5 +51,3 @@ export function PhotoSourceScreen({ navigation }: ScreenProps<'PhotoSource'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

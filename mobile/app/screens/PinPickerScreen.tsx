@@ -71,7 +71,7 @@ export function PinPickerScreen({ navigation, route }: ScreenProps<'PinPicker'>)
         {getPosition(find) && (
           <Button variant="dangerText" label={t('pinPicker.remove')} onPress={() => saveAndClose(null)} />
         )}
-        <Button label={t('pinPicker.confirm')} onPress={() => saveAndClose(centre)} style={styles.confirm} />
+        <Button label={t('pinPicker.confirm')} onPress={() => saveAndClose(centre)} style={LAYOUT.grow} />
       </ActionBar>
     </Screen>
   );
@@ -81,5 +81,4 @@ const styles = StyleSheet.create({
   hint: { padding: SPACING.sm },
   pin: { pointerEvents: 'none', transform: [{ translateY: -PIN_SIZE * PIN_TIP_OFFSET }] },
   locate: { position: 'absolute', right: 0, bottom: 0 },
-  confirm: { flexGrow: 1 },
 });

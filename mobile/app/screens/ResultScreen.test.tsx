@@ -10,6 +10,7 @@ import {
 import { createReply } from '@fernlark/dev/testing/fakeFunctions';
 import {
   advanceTime,
+  getHeaderTitle,
   getHeading,
   launchApp,
   pressBack,
@@ -58,6 +59,20 @@ async function openResult(overrides: object[] = THREE_ANIMALS): Promise<void> {
 async function readStoredNames(): Promise<string[]> {
   return (await readStoredFinds(phone)).map(({ species }) => species.commonName).sort();
 }
+
+describe('title', () => {
+  test('counts the animals that are not low-confidence', async () => {
+    await openResult();
+
+    expect(getHeaderTitle()).toBe('2 animals heard');
+  });
+
+  test('is Result with one confident animal', async () => {
+    await openResult([ROBIN, { ...FROG, confidence: 0.39 }]);
+
+    expect(getHeaderTitle()).toBe('Result');
+  });
+});
 
 describe('candidates', () => {
   test('the best one is chosen, with its facts, habitat and tips', async () => {
@@ -208,6 +223,10 @@ describe('a photo', () => {
     await launchApp(phone);
     await pickGalleryPhoto();
     await advanceTime(1000);
+  });
+
+  test('is titled Result, even with two confident candidates', () => {
+    expect(getHeaderTitle()).toBe('Result');
   });
 
   test('its marks follow the chosen candidate', async () => {

@@ -7,12 +7,13 @@ import { FindMedia } from '@fernlark/mobile/app/components/identification/FindMe
 import { SpeciesSections } from '@fernlark/mobile/app/components/identification/SpeciesSections';
 import { Row } from '@fernlark/mobile/app/components/Row';
 import { Screen } from '@fernlark/mobile/app/components/Screen';
+import { isLowConfidence } from '@fernlark/mobile/app/datatypes/candidate';
 import { useIdentification } from '@fernlark/mobile/app/hooks/useIdentification';
 import { useFind } from '@fernlark/mobile/app/hooks/useServices';
 import { useUnsavedFind } from '@fernlark/mobile/app/hooks/useUnsavedFind';
 import type { ScreenProps } from '@fernlark/mobile/app/routes';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -27,6 +28,15 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
       : [];
   const extraCandidates = otherAnimals.filter(({ id }) => extraIds.includes(id));
   const unsavedFind = useUnsavedFind(find, extraCandidates);
+
+  const confidentCount = identification.candidates.filter(
+    ({ confidence }) => !isLowConfidence(confidence),
+  ).length;
+  const title =
+    find.method === 'sound' && confidentCount > 1
+      ? t('result.animalsHeard', { count: confidentCount })
+      : t('result.title');
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   function toggleExtra(candidateId: string): void {
     setExtraIds((ids) =>
@@ -83,11 +93,11 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
           }
           isBusy={unsavedFind.isSaving}
           onPress={unsavedFind.save}
-          style={styles.saveButton}
+          style={LAYOUT.grow}
         />
       </ActionBar>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, saveButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

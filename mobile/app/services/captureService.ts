@@ -26,6 +26,7 @@ export function createCaptureService(
     files: Record<string, string>,
     position: PendingPosition,
   ): Promise<string> {
+    // The race resolves to the position only if `position` is already fulfilled, and otherwise to null.
     const settledPosition = await Promise.race([position, Promise.resolve(null)]);
     await repository.addFind({ ...find, ...createLocation(settledPosition, 'gps') }, files);
     if (!settledPosition)

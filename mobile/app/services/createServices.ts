@@ -46,7 +46,7 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
 
   function refreshAndSendPending(): void {
     void entitlement.refresh();
-    queue.resume();
+    queue.resetBackoff();
   }
 
   function clearTemporaryFiles(): void {
@@ -97,7 +97,7 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
           if (hasReconnected) refreshAndSendPending();
         }),
         entitlement.store.subscribe(({ access }, previous) => {
-          if (access === 'granted' && previous.access !== 'granted') queue.resume();
+          if (access === 'granted' && previous.access !== 'granted') queue.resetBackoff();
         }),
         queue.clearRetryTimer,
       ];
@@ -120,8 +120,8 @@ export function createServices(dependencies: AppDependencies, defaultUnits: Unit
 
     async deleteFind(findId: string): Promise<void> {
       if (playback.store.getState().findId === findId) playback.stop();
-      queue.hold(findId);
-      await storage.deleteFind(findId).finally(() => queue.release(findId));
+      queue.suspendFind(findId);
+      await storage.deleteFind(findId).finally(() => queue.resumeFind(findId));
       fileSharer.removeSharedFile();
     },
 

@@ -15,7 +15,7 @@ import { withTimeout } from './withTimeout';
 const STORE_TIMEOUT_MS = 10_000;
 const RECORD_ID = 'current';
 
-export interface EntitlementState {
+interface EntitlementState {
   /** `checking` lasts until a trusted cache or the first check decides, so the paywall never flashes. */
   access: 'checking' | 'granted' | 'denied';
   cached: CachedEntitlement | null;
@@ -24,9 +24,15 @@ export interface EntitlementState {
 
 /** `unknown` means that the store or the server could not be asked. */
 type CheckOutcome = 'active' | 'inactive' | 'unknown';
-export type PurchaseOutcome = 'active' | 'cancelled' | 'awaitingApproval' | 'failed' | 'unverified';
-export type RestoreOutcome = 'active' | 'cancelled' | 'nothingToRestore' | 'restoreFailed';
+type PurchaseOutcome = 'active' | 'cancelled' | 'awaitingApproval' | 'failed' | 'unverified';
+type RestoreOutcome = 'active' | 'cancelled' | 'nothingToRestore' | 'restoreFailed';
 export type EntitlementService = ReturnType<typeof createEntitlementService>;
+
+const RESTORE_OUTCOMES: Record<CheckOutcome, RestoreOutcome> = {
+  active: 'active',
+  inactive: 'nothingToRestore',
+  unknown: 'restoreFailed',
+};
 
 export function createEntitlementService(
   httpClient: HttpClient,
@@ -118,9 +124,7 @@ export function createEntitlementService(
     async restore(): Promise<RestoreOutcome> {
       try {
         if ((await billingClient.restore()) === 'cancelled') return 'cancelled';
-        return ({ active: 'active', inactive: 'nothingToRestore', unknown: 'restoreFailed' } as const)[
-          await refresh()
-        ];
+        return RESTORE_OUTCOMES[await refresh()];
       } catch (error) {
         reportError(error);
         return 'restoreFailed';

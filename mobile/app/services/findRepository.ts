@@ -119,14 +119,16 @@ export function createFindRepository(
     chooseSpeciesByName: (findId: string, species: Species) =>
       editFind(findId, async (find) => {
         const { candidates, featureMarks } = await readIdentification(find);
-        // When the model also heard the species, the pick keeps that span.
-        const heard = candidates.find(({ scientificName }) => scientificName === species.scientificName);
+        // When the model also detected the species, the manual choice keeps that span.
+        const modelCandidate = candidates.find(
+          ({ scientificName }) => scientificName === species.scientificName,
+        );
         const fields = {
           id: createId(),
           rank: 0,
           confidence: null,
-          startSec: heard?.startSec ?? null,
-          endSec: heard?.endSec ?? null,
+          startSec: modelCandidate?.startSec ?? null,
+          endSec: modelCandidate?.endSec ?? null,
           isUnusualHere: false,
         };
         const chosen = await storeCandidate(findId, { ...species, ...fields });

@@ -70,21 +70,23 @@ export function createHttpClient({
     sendRequest: <Value>(request: ApiRequest<Value>) =>
       new Promise<ApiResult<Value>>((resolve) => {
         const controller = new AbortController();
-        const timer = setTimeout(() => abort('timeout'), REQUEST_TIMEOUT_MS);
+        const timer = setTimeout(() => abortRequest('timeout'), REQUEST_TIMEOUT_MS);
 
-        function settle(result: ApiResult<Value>): void {
+        function settleRequest(result: ApiResult<Value>): void {
           clearTimeout(timer);
           resolve(result);
         }
 
-        function abort(reason: 'timeout' | 'cancelled'): void {
-          settle({ ok: false, reason });
+        function abortRequest(reason: 'timeout' | 'cancelled'): void {
+          settleRequest({ ok: false, reason });
           controller.abort();
         }
 
-        if (request.signal?.aborted) return abort('cancelled');
-        request.signal?.addEventListener('abort', () => abort('cancelled'));
-        fetchResult(request, controller.signal).then(settle, () => settle({ ok: false, reason: 'offline' }));
+        if (request.signal?.aborted) return abortRequest('cancelled');
+        request.signal?.addEventListener('abort', () => abortRequest('cancelled'));
+        fetchResult(request, controller.signal).then(settleRequest, () =>
+          settleRequest({ ok: false, reason: 'offline' }),
+        );
       }),
   };
 }

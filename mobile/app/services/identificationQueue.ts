@@ -12,7 +12,7 @@ const QUEUE_WIDE_REASONS: QueueFailure['reason'][] = [
   'rateLimited',
 ];
 
-export interface QueueFailure {
+interface QueueFailure {
   reason: FailureReason | 'cancelled';
   attemptCount: number;
   retryAtMs: number;
@@ -35,14 +35,12 @@ interface QueueOptions {
   canSendAutomatically: () => boolean;
 }
 
-export type IdentificationQueue = ReturnType<typeof createIdentificationQueue>;
-
 /** Identifies pending finds one at a time: first the one that the user waits for, then the oldest. */
 export function createIdentificationQueue({ storage, identifyFind, canSendAutomatically }: QueueOptions) {
   const store = createStore<QueueState>(() => ({ activeFindId: null, failures: {} }));
   let requestedFindIds: string[] = [];
   let activeRequest: { controller: AbortController; isAutomatic: boolean } | null = null;
-  const heldFindIds = new Set<string>();
+  const suspendedFindIds = new Set<string>();
   let pausedUntilMs = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,7 +80,7 @@ export function createIdentificationQueue({ storage, identifyFind, canSendAutoma
 
     const pendingFinds = storage
       .getFinds()
-      .filter(({ id, status }) => status === 'pending' && !heldFindIds.has(id));
+      .filter(({ id, status }) => status === 'pending' && !suspendedFindIds.has(id));
     const dueFind = pendingFinds.findLast((find) => getDueTime(find) <= Date.now());
     if (dueFind) return void sendFind(dueFind, true);
     if (pendingFinds.length > 0) {
@@ -97,26 +95,26 @@ export function createIdentificationQueue({ storage, identifyFind, canSendAutoma
     sendNow(findId: string): void {
       if (store.getState().activeFindId === findId && !activeRequest?.controller.signal.aborted) return;
       setFailure(findId, undefined);
-      heldFindIds.delete(findId);
+      suspendedFindIds.delete(findId);
       requestedFindIds.push(findId);
       if (activeRequest?.isAutomatic) activeRequest.controller.abort();
       sendNextFind();
     },
 
-    /** Stops the find's request. The find stays pending, and is not sent until `sendNow` or `release`. */
-    hold(findId: string): void {
-      heldFindIds.add(findId);
+    /** Stops the find's request. The find stays pending, and is not sent until `sendNow` or `resumeFind`. */
+    suspendFind(findId: string): void {
+      suspendedFindIds.add(findId);
       requestedFindIds = requestedFindIds.filter((requestedId) => requestedId !== findId);
       if (store.getState().activeFindId === findId) activeRequest?.controller.abort();
     },
 
-    release(findId: string): void {
-      heldFindIds.delete(findId);
+    resumeFind(findId: string): void {
+      suspendedFindIds.delete(findId);
       sendNextFind();
     },
 
-    /** Ends every back-off. Call on launch, resume, reconnection and a new entitlement. */
-    resume(): void {
+    /** Ends every back-off and sends the next find. Call on launch, resume, reconnection and a new entitlement. */
+    resetBackoff(): void {
       pausedUntilMs = 0;
       const failures = Object.entries(store.getState().failures).map(
         ([findId, failure]) => [findId, failure && { ...failure, retryAtMs: 0 }] as const,

@@ -5,8 +5,6 @@ import { withTimeout } from './withTimeout';
 export const FIX_TIMEOUT_MS = 8_000;
 const CACHE_TIMEOUT_MS = 1_000;
 
-export type LocationService = ReturnType<typeof createLocationService>;
-
 /** Every function settles within the timeouts, and resolves to null when there is no position. */
 export function createLocationService(provider: LocationProvider) {
   async function getPosition(checkPermission: () => Promise<boolean>): Promise<Position | null> {

@@ -22,7 +22,7 @@ export function createPlaybackService({
   const store = createStore<PlaybackState>(() => ({ findId: null, status: 'paused', positionSec: 0 }));
   let stopPlayer: (() => void) | null = null;
 
-  function stopWith(state: Partial<PlaybackState>): void {
+  function stopPlayback(state: Partial<PlaybackState>): void {
     stopPlayer?.();
     stopPlayer = null;
     store.setState({ status: 'paused', ...state });
@@ -30,9 +30,9 @@ export function createPlaybackService({
 
   function playSpan(find: Find, { startSec, endSec }: TimeSpan): void {
     function handleEvent(event: PlayerEvent): void {
-      if (event.type === 'failed') stopWith({ status: 'failed', positionSec: 0 });
+      if (event.type === 'failed') stopPlayback({ status: 'failed', positionSec: 0 });
       else if (event.type === 'stopped' || event.positionSec >= (endSec ?? Infinity))
-        stopWith({ positionSec: 0 });
+        stopPlayback({ positionSec: 0 });
       else store.setState({ positionSec: event.positionSec });
     }
 
@@ -44,12 +44,12 @@ export function createPlaybackService({
   return {
     store,
     playSpan,
-    stop: () => stopWith({ findId: null, positionSec: 0 }),
+    stop: () => stopPlayback({ findId: null, positionSec: 0 }),
 
     /** Pauses, continues from the pause, or starts `span`. */
     togglePlayback(find: Find, span: TimeSpan = { startSec: null, endSec: null }): void {
       const { findId, status, positionSec } = store.getState();
-      if (findId === find.id && status === 'playing') stopWith({});
+      if (findId === find.id && status === 'playing') stopPlayback({});
       else playSpan(find, findId === find.id && positionSec > 0 ? { ...span, startSec: positionSec } : span);
     },
   };

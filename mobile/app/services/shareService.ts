@@ -5,7 +5,7 @@ import { format } from 'date-fns';
 
 const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
-function formatDay(date: Date | string): string {
+function formatFileNameDate(date: Date | string): string {
   return format(date, 'yyyy-MM-dd');
 }
 
@@ -15,11 +15,15 @@ export function createShareService({
 }: Pick<AppDependencies, 'mediaStore' | 'fileSharer'>) {
   return {
     shareCsv: (finds: readonly Find[]) =>
-      fileSharer.shareFile(`fernlark-finds-${formatDay(new Date())}.csv`, 'text/csv', formatCsv(finds)),
+      fileSharer.shareFile(
+        `fernlark-finds-${formatFileNameDate(new Date())}.csv`,
+        'text/csv',
+        formatCsv(finds),
+      ),
 
     shareGpx: (finds: readonly Find[], unidentifiedName: string) =>
       fileSharer.shareFile(
-        `fernlark-finds-${formatDay(new Date())}.gpx`,
+        `fernlark-finds-${formatFileNameDate(new Date())}.gpx`,
         'application/gpx+xml',
         formatGpx(finds, unidentifiedName),
       ),
@@ -28,7 +32,7 @@ export function createShareService({
     async shareMedia(find: Find, name: string): Promise<void> {
       const bytes = await mediaStore.get(find.mediaPath);
       if (!bytes) throw new Error(`Media file ${find.mediaPath} is missing.`);
-      const baseName = `${name.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')} ${formatDay(find.createdAt)}`;
+      const baseName = `${name.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')} ${formatFileNameDate(find.createdAt)}`;
       await fileSharer.shareFile(getFilePaths(baseName)[find.method], MEDIA_TYPES[find.method], bytes);
     },
   };

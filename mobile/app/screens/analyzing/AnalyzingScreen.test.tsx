@@ -3,6 +3,7 @@ import { buildPhotoResponse, buildSoundResponse, LONDON } from '@fernlark/dev/te
 import { createErrorReply, createReply, HANGING_REPLY } from '@fernlark/dev/testing/fakeFunctions';
 import {
   advanceTime,
+  getHeaderTitle,
   getHeading,
   launchApp,
   pressButton,
@@ -111,6 +112,20 @@ test('a 401 shows the generic failure, and Retry leads to the Result', async () 
   await pressButton('Retry');
 
   expect(getRobinCandidate()).toBeOnTheScreen();
+});
+
+test('a failure is titled Not identified', async () => {
+  await analyzeRecording(createErrorReply(500, 'internal'));
+
+  expect(getHeaderTitle()).toBe('Not identified');
+});
+
+test('Retry restores the title Analyzing', async () => {
+  await analyzeRecording(createErrorReply(500, 'internal'));
+  phone.functions.identifySound.mockReturnValueOnce(HANGING_REPLY);
+  await pressButton('Retry');
+
+  expect(getHeaderTitle()).toBe('Analyzing');
 });
 
 test('a 403 after a lapse leads to the paywall and keeps the find pending', async () => {

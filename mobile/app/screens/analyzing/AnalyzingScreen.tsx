@@ -10,9 +10,9 @@ import { useFind, useIsOnline, useQueueStatus, useServices } from '@fernlark/mob
 import { useUnsavedFind } from '@fernlark/mobile/app/hooks/useUnsavedFind';
 import type { ScreenProps } from '@fernlark/mobile/app/routes';
 import { LAYOUT } from '@fernlark/mobile/app/theme';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AnalysisFailure } from './AnalysisFailure';
 import { useMarkReveal } from './useMarkReveal';
 
@@ -27,22 +27,25 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
   const { revealedMarks, isComplete } = useMarkReveal(identification.marks);
   const queueStatus = useQueueStatus(findId);
 
-  const begin = useEffectEvent(() => {
+  const startAnalysis = useEffectEvent(() => {
     if (isCancelled) unsavedFind.askBeforeLeaving();
     else if (wasCapturedOnline) queue.sendNow(findId);
     else unsavedFind.save();
   });
-  useEffect(() => begin(), []);
+  useEffect(() => startAnalysis(), []);
 
-  const { leave, isBusy } = unsavedFind;
+  const { leaveScreen, isBusy } = unsavedFind;
   const isResultReady = find.status === 'identified' && !identification.isLoading && isComplete && !isBusy;
   useEffect(() => {
-    if (isResultReady) leave(() => navigation.replace('Result', { findId }));
-  }, [isResultReady, leave, navigation, findId]);
+    if (isResultReady) leaveScreen(() => navigation.replace('Result', { findId }));
+  }, [isResultReady, leaveScreen, navigation, findId]);
 
   const isWaitingOffline = !wasCapturedOnline && !isBusy && !queueStatus.isSending;
   const pendingReason = queueStatus.failureReason ?? (isWaitingOffline ? 'offline' : null);
   const failureReason = find.status === 'pending' ? pendingReason : find.failureReason;
+  const title = t(failureReason ? 'analyzing.failedTitle' : 'analyzing.title');
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   if (failureReason) {
     return (
       <Screen>
@@ -58,7 +61,7 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
   return (
     <Screen>
       <OfflineBanner />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={LAYOUT.grow}>
         {find.method === 'photo' ? (
           <MarkedPhoto find={find} marks={revealedMarks} />
         ) : (
@@ -78,5 +81,3 @@ export function AnalyzingScreen({ navigation, route }: ScreenProps<'Analyzing'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -58,14 +58,19 @@ test('checks the permission again on return from the system settings', async () 
   expect(refreshPermission).toHaveBeenCalledTimes(1);
 });
 
-test('shows the centring frame, and a shutter that waits for the camera', async () => {
+test('shows the centring frame', async () => {
   await openCamera();
 
   expect(screen.getByTestId('centring-frame')).toBeOnTheScreen();
+});
+
+test('the shutter is disabled until the camera is ready', async () => {
+  await openCamera();
+
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
 });
 
-test('zooms without a pinch, and not below zero', async () => {
+test('the zoom buttons count from a minimum of zero', async () => {
   await openCamera();
   await pressButton('Zoom out');
   await pressButton('Zoom in');

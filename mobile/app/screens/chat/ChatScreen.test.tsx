@@ -39,9 +39,15 @@ beforeEach(async () => {
   await openChat();
 });
 
-test('shows the species, the AI note and an input of 1,000 characters', () => {
+test('the header names the species', () => {
   expect(getHeading('Tawny Owl')).toBeOnTheScreen();
+});
+
+test('warns that answers may be wrong', () => {
   expect(screen.getByText(/Answers may be wrong/)).toBeOnTheScreen();
+});
+
+test('the input is limited to 1,000 characters', () => {
   expect(screen.getByLabelText(INPUT_LABEL)).toHaveProp('maxLength', 1000);
 });
 

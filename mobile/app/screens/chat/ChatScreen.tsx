@@ -1,6 +1,6 @@
 import { AppText } from '@fernlark/mobile/app/components/AppText';
+import { BackButton } from '@fernlark/mobile/app/components/BackButton';
 import { EmptyState } from '@fernlark/mobile/app/components/EmptyState';
-import { IconButton } from '@fernlark/mobile/app/components/IconButton';
 import { LoadingState } from '@fernlark/mobile/app/components/LoadingState';
 import { Screen } from '@fernlark/mobile/app/components/Screen';
 import { FindThumbnail } from '@fernlark/mobile/app/components/Thumbnail';
@@ -45,12 +45,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
     <Screen edges={['top', 'bottom']} background="surface">
       <KeyboardAvoidingView behavior="padding" automaticOffset style={LAYOUT.fill}>
         <View style={[styles.header, { borderColor: colors.divider }]}>
-          <IconButton
-            icon="chevron-left"
-            size={32}
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
+          <BackButton onPress={() => navigation.goBack()} />
           <FindThumbnail find={find} size={40} isRound />
           <View style={LAYOUT.fill}>
             <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>

@@ -9,7 +9,7 @@ import { useIsOnline, useServices } from '@fernlark/mobile/app/hooks/useServices
 import { LAYOUT } from '@fernlark/mobile/app/theme';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 
@@ -47,13 +47,13 @@ export function Conversation({ find, messages }: { find: IdentifiedFind; message
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[LAYOUT.padded, styles.growing]}
+        contentContainerStyle={[LAYOUT.padded, LAYOUT.grow]}
       >
         <AppText variant="caption" color="secondaryText" isCentred>
           {t('chat.aiNote')}
         </AppText>
         {messages.length === 0 && (
-          <View style={[LAYOUT.centred, LAYOUT.padded, styles.growing]}>
+          <View style={[LAYOUT.centred, LAYOUT.padded, LAYOUT.grow]}>
             <SpotIllustration name="chat" size={148} />
             <AppText color="secondaryText" isCentred>
               {t('chat.invitation')}
@@ -84,5 +84,3 @@ export function Conversation({ find, messages }: { find: IdentifiedFind; message
     </>
   );
 }
-
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

@@ -127,11 +127,15 @@ test('a candidate plays its span and does not change the species', async () => {
   expect(await readStoredFinds(phone)).toMatchObject([{ species: ROBIN }]);
 });
 
-test('a failed find explains itself, and Retry shows its species', async () => {
+test('a failed find explains itself', async () => {
   await seedRecording(phone, []);
   await openFind(/No animal recognised/);
   expect(screen.getByText(/only background noise/)).toBeOnTheScreen();
+});
 
+test('Retry shows the species of a failed find', async () => {
+  await seedRecording(phone, []);
+  await openFind(/No animal recognised/);
   await pressButton('Retry');
 
   expect(screen.getByText('About 14 cm long.')).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useIdentification } from '@fernlark/mobile/app/hooks/useIdentification';
 import { useFind, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import type { ScreenProps } from '@fernlark/mobile/app/routes';
+import { LAYOUT } from '@fernlark/mobile/app/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,14 +82,14 @@ export function FindDetailScreen({ navigation, route }: ScreenProps<'FindDetail'
           variant="outlined"
           label={t('editSpecies.title')}
           onPress={() => navigation.navigate('EditSpecies', { findId })}
-          style={styles.growing}
+          style={LAYOUT.grow}
         />
         {find.species && (
           <Button
             icon="chat-outline"
             label={t('chat.open')}
             onPress={() => navigation.navigate('Chat', { findId })}
-            style={styles.growing}
+            style={LAYOUT.grow}
           />
         )}
       </ActionBar>
@@ -96,4 +97,4 @@ export function FindDetailScreen({ navigation, route }: ScreenProps<'FindDetail'
   );
 }
 
-const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' }, growing: { flexGrow: 1 } });
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row' } });

@@ -1,7 +1,7 @@
 import { AppText } from '@fernlark/mobile/app/components/AppText';
 import { Button } from '@fernlark/mobile/app/components/Button';
 import type { Find } from '@fernlark/mobile/app/datatypes/find';
-import { getFailureAdvice, getFindTitle } from '@fernlark/mobile/app/formatting';
+import { getFailureAdvice, getFindTitle, getPendingText } from '@fernlark/mobile/app/formatting';
 import { useFeedback } from '@fernlark/mobile/app/hooks/useFeedback';
 import { useIsOnline, useQueueStatus, useServices } from '@fernlark/mobile/app/hooks/useServices';
 import { LAYOUT, useAppTheme } from '@fernlark/mobile/app/theme';
@@ -17,14 +17,13 @@ export function UnidentifiedStatus({ find }: { find: Find }) {
   const isOnline = useIsOnline();
   const { isSending, failureReason } = useQueueStatus(find.id);
   const reason = find.failureReason ?? failureReason;
-  const waitingText = t(isOnline ? 'find.retriesSoon' : 'find.waitsForConnection');
   return (
     <View style={[LAYOUT.padded, { backgroundColor: colors.surface }]}>
       <AppText role="heading" variant="large">
         {getFindTitle(find)}
       </AppText>
       <AppText color="secondaryText">
-        {isSending ? t('find.identifying') : reason ? getFailureAdvice(find, reason) : waitingText}
+        {reason && !isSending ? getFailureAdvice(find, reason) : getPendingText({ isSending, isOnline })}
       </AppText>
       <Button
         variant="outlined"

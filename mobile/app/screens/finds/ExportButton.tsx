@@ -18,10 +18,10 @@ export function ExportButton() {
         { value: 'gpx', label: t('export.gpx'), icon: 'map-marker-multiple-outline', variant: 'outlined' },
       ],
     });
+    if (format === null) return;
     const finds = storage.getFinds();
     if (format === 'csv') await share.shareCsv(finds);
-    if (format !== 'gpx') return;
-    if (finds.some(getPosition)) await share.shareGpx(finds, t('export.unidentified'));
+    else if (finds.some(getPosition)) await share.shareGpx(finds, t('export.unidentified'));
     else showMessage(t('export.noLocations'));
   }
 

@@ -90,10 +90,13 @@ describe('with finds', () => {
     expect(getRowTitles()).toHaveLength(4);
   });
 
-  test('search covers the notes, and closing it restores the list', async () => {
+  test('search covers the notes', async () => {
     await searchFinds('cafe');
     expect(getRowTitles()).toEqual(['Common Frog']);
+  });
 
+  test('closing the search restores the list', async () => {
+    await searchFinds('cafe');
     await pressButton('Close search');
 
     expect(getRowTitles()).toHaveLength(4);

@@ -17,12 +17,16 @@ test('without finds it invites the first recording', async () => {
   expect(screen.getByText(/Make your first recording/)).toBeOnTheScreen();
 });
 
-test('shows the last three finds and leads to the rest', async () => {
+test('shows the last three finds', async () => {
   for (const species of [DOG, ROBIN, OWL, FROG]) await seedRecording(phone, [species]);
   await launchApp(phone);
   expect(screen.getAllByRole('button', { name: /82 %/ })).toHaveLength(3);
   expect(screen.queryByText('Dog')).toBeNull();
+});
 
+test('See all finds leads to the older finds', async () => {
+  for (const species of [DOG, ROBIN, OWL, FROG]) await seedRecording(phone, [species]);
+  await launchApp(phone);
   await pressButton('See all finds');
 
   expect(screen.getByRole('button', { name: /^Dog/ })).toBeOnTheScreen();

@@ -50,12 +50,13 @@ export function FindsMap({ locatedFinds, size }: { locatedFinds: Find[]; size: S
   const clearSelection = () => setSelectedIds(new Set());
 
   // A new pin, or one that has moved out of view, fits the map again.
-  const [knownFinds, setKnownFinds] = useState(locatedFinds);
-  if (knownFinds !== locatedFinds) {
-    setKnownFinds(locatedFinds);
-    const movedFinds = getMovedFinds(locatedFinds, knownFinds);
+  const [previousFinds, setPreviousFinds] = useState(locatedFinds);
+  if (previousFinds !== locatedFinds) {
+    setPreviousFinds(locatedFinds);
+    const movedFinds = getMovedFinds(locatedFinds, previousFinds);
     const hasLeftView = movedFinds.length > 0 && clusterFinds(movedFinds, region, size).length === 0;
-    if (locatedFinds.length > knownFinds.length || hasLeftView) setTargetRegion(fitFinds(locatedFinds, size));
+    if (locatedFinds.length > previousFinds.length || hasLeftView)
+      setTargetRegion(fitFinds(locatedFinds, size));
   }
 
   function createMarker({ position, finds }: Cluster): MapMarker {

@@ -28,23 +28,23 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   // An active cache that reaches the paywall has been unconfirmed for too long.
   const lapse = cached?.active ? 'unconfirmed' : 'lapsed';
   const links = [
-    { label: t('info.terms.title'), open: () => navigation.navigate('Info', { topic: 'terms' }) },
-    { label: t('info.privacy.title'), open: () => navigation.navigate('Info', { topic: 'privacy' }) },
-    { label: t('settings.title'), open: () => navigation.navigate('Settings') },
+    { label: t('info.terms.title'), onPress: () => navigation.navigate('Info', { topic: 'terms' }) },
+    { label: t('info.privacy.title'), onPress: () => navigation.navigate('Info', { topic: 'privacy' }) },
+    { label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
   ];
 
   return (
     <Screen background="surface">
       {isFocused && <StatusBar style="dark" />}
       <View style={{ height: top, backgroundColor: MEDIA_COLORS.spectrogram }} />
-      <ScrollView contentContainerStyle={styles.growing}>
+      <ScrollView contentContainerStyle={LAYOUT.grow}>
         <LarkScene height={180} />
-        <View style={[styles.content, styles.growing]}>
+        <View style={[styles.content, LAYOUT.grow]}>
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
             {t(cached?.wasEverActive ? `paywall.${lapse}.title` : 'paywall.title')}
           </AppText>
           {cached?.wasEverActive && <AppText color="secondaryText">{t(`paywall.${lapse}.message`)}</AppText>}
-          <View style={[styles.benefits, styles.growing]}>
+          <View style={[styles.benefits, LAYOUT.grow]}>
             {BENEFITS.map(({ key, icon }) => (
               <View key={key} style={LAYOUT.row}>
                 <Icon name={icon} size={28} color="accent" />
@@ -63,8 +63,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           </AppText>
         </View>
         <View style={styles.links}>
-          {links.map(({ label, open }) => (
-            <Touchable key={label} role="link" aria-label={label} onPress={open} style={LAYOUT.centred}>
+          {links.map(({ label, onPress }) => (
+            <Touchable key={label} role="link" aria-label={label} onPress={onPress} style={LAYOUT.centred}>
               <AppText variant="caption" color="secondaryText" style={styles.link}>
                 {label}
               </AppText>
@@ -77,7 +77,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
   content: { paddingHorizontal: 20, paddingTop: SPACING.lg, gap: SPACING.sm },
   benefits: { justifyContent: 'space-evenly', gap: SPACING.md, paddingVertical: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg },

@@ -58,10 +58,13 @@ describe('a round, offline', () => {
     await openPractice();
   });
 
-  test('plays the animal’s span, with its spectrogram, and accepts its name', async () => {
+  test('shows the spectrogram of the call', () => {
+    expect(screen.getByTestId('spectrogram', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('accepts the name of the animal whose span plays', async () => {
     await chooseAnswer({ isCorrect: true });
 
-    expect(screen.getByTestId('spectrogram', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByText('That’s right!')).toBeOnTheScreen();
   });
 

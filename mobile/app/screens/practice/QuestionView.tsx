@@ -37,7 +37,7 @@ export function QuestionView({ question: { find, options }, progressText, onNext
     if (chosenCandidate) playback.playSpan(find, chosenCandidate);
   }, [playback, find, chosenCandidate]);
 
-  function answer(optionId: string): void {
+  function submitAnswer(optionId: string): void {
     if (isAnswered) return;
     setAnswerId(optionId);
     playLightHaptic();
@@ -68,7 +68,7 @@ export function QuestionView({ question: { find, options }, progressText, onNext
             role="radio"
             aria-label={option.species.commonName}
             aria-checked={option.id === answerId}
-            onPress={() => answer(option.id)}
+            onPress={() => submitAnswer(option.id)}
             style={isAnswered && option.id === find.id && { backgroundColor: colors.selection }}
             leading={<FindThumbnail find={option} size={60} />}
             trailing={renderVerdictIcon(option.id)}

@@ -28,14 +28,15 @@ function KeepAwake() {
 export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
   const { t } = useTranslation();
   const { api, capture, dependencies } = useServices();
-  const { state, durationSec, levelsDb, stop, restart } = useRecording();
+  const { state, durationSec, levelsDb, stopRecording, restartRecording } = useRecording();
   const [isClosing, setIsClosing] = useState(false);
   useEffect(() => api.warmUp('identifySound'), [api]);
 
   const storeClip = useMutation({
     mutationFn: (clip: Clip) => capture.addRecording(clip.uri, clip.durationSec, clip.position),
     // A clip that the user was about to abandon is kept too; Analyzing then asks whether to save it.
-    onSuccess: (findId) => leave(() => navigation.replace('Analyzing', { findId, isCancelled: isClosing })),
+    onSuccess: (findId) =>
+      leaveScreen(() => navigation.replace('Analyzing', { findId, isCancelled: isClosing })),
     onError: (error) => dependencies.crashReporter.reportError(error, 'storeRecording'),
   });
   useDiscardGuard(storeClip.isError, t('recorder.discardClip'));
@@ -43,14 +44,14 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
     state.phase === 'recording' ||
     state.phase === 'stopping' ||
     (state.phase === 'finished' && !storeClip.isError);
-  const leave = useLeaveGuard(isCapturing, () => {
+  const leaveScreen = useLeaveGuard(isCapturing, () => {
     setIsClosing(true);
-    stop();
+    stopRecording();
   });
 
   const handleStateChange = useEffectEvent(() => {
     if (state.phase === 'finished') storeClip.mutate(state.clip);
-    else if (isClosing && !isCapturing) leave(() => navigation.goBack());
+    else if (isClosing && !isCapturing) leaveScreen(() => navigation.goBack());
   });
   useEffect(() => handleStateChange(), [state]);
 
@@ -73,7 +74,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
           illustration={state.phase === 'failed' ? 'microphone' : 'listening'}
           title={t(`recorder.${state.phase}.title`)}
           message={t(`recorder.${state.phase}.message`, { seconds: MIN_RECORDING_SECONDS })}
-          actions={[{ label: t('recorder.again'), icon: 'microphone', onPress: restart }]}
+          actions={[{ label: t('recorder.again'), icon: 'microphone', onPress: restartRecording }]}
         />
       );
     }
@@ -81,7 +82,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
       <>
         <KeepAwake />
         <OfflineBanner />
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={LAYOUT.grow}>
           <LevelMeter levelsDb={levelsDb} />
           <View style={[LAYOUT.centred, LAYOUT.padded, styles.status]}>
             <AppText role="timer" maxFontSizeMultiplier={1.2} style={styles.timer}>
@@ -95,7 +96,7 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
         <StopButton
           progress={durationSec / MAX_RECORDING_SECONDS}
           isDisabled={state.phase !== 'recording'}
-          onPress={stop}
+          onPress={stopRecording}
         />
       </>
     );
@@ -105,7 +106,6 @@ export function RecorderScreen({ navigation }: ScreenProps<'Recorder'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   status: { flexGrow: 2, gap: 0 },
   timer: { fontSize: 64, lineHeight: 76, fontWeight: '300', fontVariant: ['tabular-nums'] },
 });

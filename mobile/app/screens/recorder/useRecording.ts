@@ -5,7 +5,7 @@ import { playLightHaptic } from '@fernlark/mobile/app/native/haptics';
 import type { PendingPosition } from '@fernlark/mobile/app/services/captureService';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-export const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 /** A recorder can report that it is not recording for a moment after the start. */
 const START_GRACE_POLL_COUNT = 10;
 
@@ -15,7 +15,7 @@ export interface Clip {
   position: PendingPosition;
 }
 
-export type RecordingState =
+type RecordingState =
   | { phase: 'starting' | 'refused' | 'tooShort' | 'failed' | 'recording' | 'stopping' }
   | { phase: 'finished'; clip: Clip };
 
@@ -36,7 +36,7 @@ export function useRecording() {
   }
 
   /** Leaves the microphone off when the screen closes while the permission or the recorder is awaited. */
-  async function startRecording(): Promise<RecordingState> {
+  async function startRecorder(): Promise<RecordingState> {
     if (!(await recorder.requestPermission())) return { phase: 'refused' };
     if (!isMounted.current) return { phase: 'stopping' };
     position.current = location.getPositionIfPermitted();
@@ -47,7 +47,7 @@ export function useRecording() {
     return { phase: 'recording' };
   }
 
-  async function stopRecording(): Promise<void> {
+  async function stopRecorder(): Promise<void> {
     if (!isRunning.current) return;
     isRunning.current = false;
     // The recorder reports 0 once it has stopped, which it may have done by itself.
@@ -67,26 +67,26 @@ export function useRecording() {
     }
   }
 
-  function restart(): void {
+  function restartRecording(): void {
     setMeter({ durationSec: 0, levelsDb: [] });
     setState({ phase: 'starting' });
   }
 
-  const stop = () => void stopRecording().catch(handleFailure);
-  const start = useEffectEvent(() => void startRecording().then(setState, handleFailure));
+  const stopRecording = () => void stopRecorder().catch(handleFailure);
+  const startRecording = useEffectEvent(() => void startRecorder().then(setState, handleFailure));
 
-  const poll = useEffectEvent(() => {
+  const pollStatus = useEffectEvent(() => {
     const { isRecording, durationSec, levelDb } = recorder.getStatus();
     const wasInterrupted =
       !isRecording && (meter.durationSec > 0 || meter.levelsDb.length >= START_GRACE_POLL_COUNT);
-    if (wasInterrupted || durationSec >= MAX_RECORDING_SECONDS) return stop();
+    if (wasInterrupted || durationSec >= MAX_RECORDING_SECONDS) return stopRecording();
     setMeter(({ levelsDb }) => ({ durationSec, levelsDb: [...levelsDb, levelDb] }));
   });
 
   useEffect(() => {
-    if (state.phase === 'starting') start();
+    if (state.phase === 'starting') startRecording();
     if (state.phase !== 'recording') return;
-    const timer = setInterval(() => poll(), POLL_INTERVAL_MS);
+    const timer = setInterval(() => pollStatus(), POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [state.phase]);
 
@@ -99,11 +99,11 @@ export function useRecording() {
 
   useAppStateListener((appState) => {
     // Both systems would pause the recorder and splice the clip on return.
-    if (appState === 'background') stop();
+    if (appState === 'background') stopRecording();
     if (appState === 'active' && state.phase === 'refused') {
-      recorder.hasPermission().then((isGranted) => isGranted && restart(), handleFailure);
+      recorder.hasPermission().then((isGranted) => isGranted && restartRecording(), handleFailure);
     }
   });
 
-  return { state, ...meter, stop, restart };
+  return { state, ...meter, stopRecording, restartRecording };
 }

@@ -5,7 +5,7 @@ import { PALETTE } from './palette';
 import { fillPath, strokePath, transformShapes, type Shape } from './shape';
 import { createSong } from './song';
 
-export interface Glyph {
+interface Glyph {
   background: string;
   shapes: Shape[];
 }
