@@ -30,10 +30,17 @@ test('every answer and every referenced intent has examples', () => {
   expect(intents.filter((intent) => !examples.has(intent))).toEqual([]);
 });
 
-test('every note and general answer names a defined kind', () => {
-  const kindIds = ['domestic', 'dangerous', ...content.animalKinds.map(({ names }) => names[0])];
+test('every note, warning and general answer names a defined kind', () => {
+  const kindIds = [
+    'domestic',
+    'dangerous',
+    'other',
+    'unlisted',
+    ...content.animalKinds.map(({ names }) => names[0]),
+  ];
   const usedKinds = [
     ...plans.flatMap(({ notes }) => Object.keys(notes)),
+    ...content.kindWarnings.keys(),
     ...generalAnswers.flatMap(({ kinds = [] }) => kinds),
   ];
   expect(usedKinds.filter((kind) => !kindIds.includes(kind))).toEqual([]);

@@ -35,7 +35,7 @@ const generalAnswerSchema = z.strictObject({
 });
 export type GeneralAnswer = z.infer<typeof generalAnswerSchema>;
 
-/** Each map is keyed by intent. */
+/** Unless noted, each map is keyed by intent. */
 export interface ChatContent {
   lexicon: Lexicon;
   animalKinds: AnimalKind[];
@@ -43,6 +43,8 @@ export interface ChatContent {
   generalAnswers: Map<string, GeneralAnswer>;
   /** Fixed replies, in which `{name}` stands for the species. */
   replies: Map<string, string>;
+  /** Keyed by animal kind, narrowest first. `other` covers the other invertebrates, `unlisted` unknown species. */
+  kindWarnings: Map<string, string>;
 }
 
 export function getChatDirectory(dataDirectory: string): string {
@@ -74,12 +76,13 @@ export async function readRecordDirectory<Value>(
 
 export async function loadChatContent(dataDirectory: string): Promise<ChatContent> {
   const getPath = (name: string) => path.join(getChatDirectory(dataDirectory), name);
-  const [lexicon, animalKinds, topics, generalAnswers, replies] = await Promise.all([
+  const [lexicon, animalKinds, topics, generalAnswers, replies, kindWarnings] = await Promise.all([
     readDataFile(getPath('lexicon.json'), lexiconSchema),
     readDataFile(getPath('animalKinds.json'), z.array(animalKindSchema)),
     readRecordFile(getPath('topics.json'), topicPlanSchema),
     readRecordDirectory(getPath('generalAnswers'), generalAnswerSchema),
     readRecordFile(getPath('replies.json'), z.string()),
+    readRecordFile(getPath('kindWarnings.json'), z.string()),
   ]);
-  return { lexicon, animalKinds, topics, generalAnswers, replies };
+  return { lexicon, animalKinds, topics, generalAnswers, replies, kindWarnings };
 }

@@ -10,6 +10,7 @@ const OWL = { scientificName: 'Strix aluco', commonName: 'Tawny Owl' };
 const FOX = { scientificName: 'Vulpes vulpes', commonName: 'Red Fox' };
 const SWALLOW = { scientificName: 'Hirundo rustica', commonName: 'Barn Swallow' };
 const ADDER = { scientificName: 'Vipera berus', commonName: 'Adder' };
+const DOG = { scientificName: 'Canis familiaris', commonName: 'Dog (Beagle)' };
 const UNPROFILED_OWL = { scientificName: 'Aegolius harrisii', commonName: 'Buff-fronted Owl' };
 
 const catalog = await loadSpeciesCatalog(ASSET_DIRECTORIES);
@@ -81,6 +82,16 @@ describe('a single question', () => {
     expect((await askAbout(hawk, 'How big is it?')).text).toMatch(/^Hawks differ in size/);
   });
 
+  test('answers from the profile of a popular group', async () => {
+    const eagle = { scientificName: 'Accipitridae', commonName: 'Eagle' };
+    expect((await askAbout(eagle, 'What does it eat?')).text).toMatch(/^Eagles hunt/);
+  });
+
+  test('does not capitalize a domestic animal as a species name', async () => {
+    expect((await askAbout(DOG, 'What does it eat?')).text).toMatch(/^It eats/);
+    expect((await askAbout(OWL, 'What does a dog eat?')).text).toMatch(/^The dog eats/);
+  });
+
   test('answers a general question', async () => {
     expect((await askAbout(FOX, 'Why do geese fly in a V?')).topic).toBe('v_formation');
   });
@@ -136,6 +147,64 @@ describe('a conversation', () => {
 });
 
 describe('safety', () => {
+  const HAZARD_QUESTIONS = ['is it venomous', 'is it dangerous', 'can i pick it up', 'will it hurt my dog'];
+
+  test.each([
+    ['Serpentes', 'Snake'],
+    ['Araneae', 'Spider'],
+    ['Anura', 'Frog'],
+    ['Bufonidae', 'Toad'],
+    ['Vespidae', 'Wasp'],
+    ['Scyphozoa', 'Jellyfish'],
+    ['Actinopterygii', 'Fish'],
+    ['Insecta', 'Insect'],
+    ['Vipera berus', 'Adder'],
+    ['Heloderma suspectum', 'Gila Monster'],
+    ['Crotalus novus', 'Unlisted Rattler'],
+    ['Zorbus novus', 'Unlisted Viper'],
+  ])('names the hazard of %s (%s) in each safety answer', async (scientificName, commonName) => {
+    for (const question of HAZARD_QUESTIONS) {
+      const { text } = await askAbout({ scientificName, commonName }, question);
+      expect(text).toMatch(
+        /\b(venom|poisonous|poison glands|sting painfully|sting even|insects sting|deadly|dangerous bites)/,
+      );
+      expect(text).not.toMatch(/no venom|no special warning/);
+    }
+  });
+
+  test.each([
+    ['are snakes venomous', /treat any snake as venomous/],
+    ['are lizards venomous', /Gila monster/],
+    ['is a blue ringed octopus dangerous', /deadly venom/],
+    ['is a zorble venomous', /assume that it could be dangerous/],
+    ['is it more dangerous than a cobra', /are venomous/],
+  ])('warns about the animal named in "%s"', async (question, expectedPattern) => {
+    expect((await askAbout(SWALLOW, question)).text).toMatch(expectedPattern);
+  });
+
+  test('warns about the whole kind when the find is a mild member of it', async () => {
+    const garterSnake = { scientificName: 'Thamnophis sirtalis', commonName: 'Common Garter Snake' };
+    expect((await askAbout(garterSnake, 'are snakes venomous')).text).toContain('Many snakes are venomous');
+  });
+
+  test('answers a question about poisoning a pet with the toxicity and without the diet', async () => {
+    const peeper = { scientificName: 'Pseudacris crucifer', commonName: 'Spring Peeper' };
+    const { text } = await askAbout(peeper, 'is it poisonous to my dog');
+    expect(text).toContain('poisonous');
+    expect(text).not.toContain(' eats ');
+  });
+
+  test('gives the diet of a predator that could take a pet', async () => {
+    expect((await askAbout(OWL, 'could it take my kitten')).text).toMatch(/voles|mice/);
+  });
+
+  test.each(['can he have grapes', 'does he eat grapes'])(
+    'warns of a toxic food for "%s"',
+    async (question) => {
+      expect((await askAbout(DOG, question)).text).toMatch(/^(?!Yes).*grapes.*poisonous/);
+    },
+  );
+
   test.each([OWL, FOX, ADDER, UNPROFILED_OWL])('never calls the $commonName safe', async (species) => {
     for (const question of ['Is it safe?', 'It is harmless, right?', 'Can I touch it?', 'Can I eat it?']) {
       expect((await askAbout(species, question)).text).not.toMatch(/^Yes|\b(safe|harmless|not dangerous)\b/i);

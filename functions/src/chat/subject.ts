@@ -1,6 +1,6 @@
 import type { ChatRequest } from '@fernlark/contract';
 import type { SpeciesCatalog } from '@fernlark/functions/src/species/speciesCatalog';
-import type { Taxon } from '@fernlark/functions/src/species/taxon';
+import { getGenus, type Taxon } from '@fernlark/functions/src/species/taxon';
 import pluralize from 'pluralize';
 import type { AnimalKind } from './chatContent';
 import { splitWords } from './understanding/questionText';
@@ -8,7 +8,7 @@ import { splitWords } from './understanding/questionText';
 /** The animal that an answer is about. */
 export interface Subject {
   taxon: Taxon;
-  /** Without a breed: "Dog" for the label "Dog (Border Collie)". */
+  /** As written in mid-sentence and without a breed: "dog" for the label "Dog (Border Collie)". */
   name: string;
   breed: string | null;
   /** Ids of the animal kinds that include it, and `domestic` or `dangerous` where those apply. */
@@ -45,7 +45,9 @@ export function createSubjectFactory(catalog: SpeciesCatalog, animalKinds: Anima
     const kinds = new Set(animalKinds.filter(isOfKind).map(({ names }) => names[0]));
     if (taxon.traits.isDomestic || breed) kinds.add('domestic');
     if (catalog.getTopicTexts(taxon, 'caution').length > 0) kinds.add('dangerous');
-    return { taxon, name, breed, kinds };
+    // "Dog" is a common noun, but a longer name can hold a proper noun, as "Bactrian Camel" does.
+    const isCommonNoun = kinds.has('domestic') && /^(Domestic )?\w+$/.test(name);
+    return { taxon, name: isCommonNoun ? name.toLowerCase() : name, breed, kinds };
   }
 
   function createKindSubject({ names, taxa }: AnimalKind): Subject | null {
@@ -60,16 +62,22 @@ export function createSubjectFactory(catalog: SpeciesCatalog, animalKinds: Anima
     return scientificNames.map(catalog.findTaxon).find((taxon) => taxon !== null);
   }
 
+  function resolveTaxon(label: ChatRequest['species']): Taxon {
+    const listedTaxon = catalog.findTaxon(label.scientificName);
+    if (listedTaxon) return catalog.resolveLabel({ ...label, taxonGroup: listedTaxon.taxonGroup });
+    // A request has no taxon group, so an unlisted species takes the group of its genus.
+    const genus = getGenus(label.scientificName);
+    const relative = catalog.taxa.find(({ scientificName }) => getGenus(scientificName) === genus);
+    return (
+      catalog.findTaxon(label.commonName) ??
+      catalog.resolveLabel({ ...label, taxonGroup: relative?.taxonGroup ?? 'other' })
+    );
+  }
+
   return {
     fromLabel(label) {
-      // A request has no taxon group, so an unlisted species takes the group of its genus.
-      const taxonGroup = catalog.findTaxon(label.scientificName.split(' ')[0] ?? '')?.taxonGroup ?? 'other';
-      const taxon =
-        catalog.findTaxon(label.scientificName) ??
-        catalog.findTaxon(label.commonName) ??
-        catalog.resolveLabel({ ...label, taxonGroup });
       const [, name = label.commonName, breed] = /^(.+?) \((.+)\)$/.exec(label.commonName) ?? [];
-      return createSubject(taxon, name, breed);
+      return createSubject(resolveTaxon(label), name, breed);
     },
     fromTaxon: (taxon) => createSubject(taxon, taxon.commonName),
     fromKind(kind) {

@@ -55,7 +55,7 @@ export const topicPlanSchema = z.strictObject({
   lead: z.string().optional(),
   /** Opens the answer when no sentence answers. `{name}` stands for the species. */
   leadWithoutFacts: z.string().optional(),
-  /** The species' caution, where it has one, replaces the retrieved sentences. */
+  /** The answer has the species' caution, or the warning on its kind. See `selectSafetyFacts`. */
   warns: z.boolean().optional(),
   /** The species' own first sentence on this topic rounds the answer off. */
   supplement: z.enum(CONTENT_TOPICS).optional(),

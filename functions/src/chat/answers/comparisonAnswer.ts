@@ -3,6 +3,7 @@ import { getNounPhrase, type Subject } from '@fernlark/functions/src/chat/subjec
 import type { ContentTopic } from '@fernlark/functions/src/species/taxon';
 import type { AnswerContext } from './answerContext';
 import { findMeasurement, type Dimension } from './measurements';
+import { findKindWarning } from './safetyFacts';
 import { capitalize, getBestText, joinParts, listSentences, presentSentences } from './sentences';
 
 /** Two animals count as the same size within this ratio. */
@@ -16,7 +17,7 @@ const TOPIC_PATTERNS: [RegExp, ContentTopic][] = [
   [/\b(rare|rarer|endangered|common)\b/, 'conservation'],
   [/\b(habitat|live)\b/, 'habitat'],
   [/\bmigrat/, 'migration'],
-  [/\b(dangerous|venomous|poisonous|aggressive)\b/, 'safety'],
+  [/\b(dangerous|venomous|poisonous|deadly|deadlier|aggressive)\b/, 'caution'],
 ];
 const DIMENSION_PATTERNS: [RegExp, Dimension[], string][] = [
   [/\b(wingspan|wings)\b/, ['wingspan'], 'has the wider wingspan'],
@@ -61,6 +62,9 @@ function describeSubject(subject: Subject, topic: ContentTopic, context: AnswerC
   // With two animals in one answer, both need their names.
   const neutralContext = { ...context, ownSubject: { ...subject } };
   const sentences = getBestText(subject, [topic], context).slice(0, 1);
+  if (topic === 'caution' && sentences.length === 0) {
+    return findKindWarning(subject, context) ?? `I cannot rule out a risk from ${getNounPhrase(subject)}.`;
+  }
   return (
     presentSentences(sentences, subject, neutralContext) ||
     `I have no notes on that for ${getNounPhrase(subject)}.`

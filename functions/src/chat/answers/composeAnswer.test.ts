@@ -61,6 +61,14 @@ test('includes the caution in each answer about the danger of a dangerous animal
   }
 });
 
+test('mentions the venom of every venomous species', () => {
+  const faultyAnswers = catalog.taxa
+    .filter(({ traits }) => traits.isVenomous)
+    .map((taxon) => getAnswer('venom', subjects.fromTaxon(taxon)))
+    .filter((answer) => !/venom|sting/.test(answer) || /^(Only a few|I cannot rule out)/.test(answer));
+  expect(faultyAnswers).toEqual([]);
+});
+
 test('opens with the caution when a question on another topic asks for permission', () => {
   const answer = getAnswer('swimming', getSubject('Alligator mississippiensis'), 'is it ok to swim here');
   expect(answer).not.toMatch(/^I have no notes/);

@@ -5,7 +5,7 @@ import type { AnswerContext } from './answerContext';
 import { getBestText, joinParts, nameSubject, presentSentences } from './sentences';
 
 const FOOD_QUESTION = /\b(?:eat|like|hunt|catch|feed on|take)s? (?:to eat |other |any |the |a )?(\w+)$/;
-const NEGATION = /\b(not|never|rarely|seldom|instead|rather than)\b/;
+const NEGATION = /\b(not|never|rarely|seldom|instead|rather than|poisonous|toxic|harmful|harms?|ill)\b/;
 const DIET_TYPE_SENTENCES = {
   herbivore: 'It is a herbivore, or plant-eater.',
   omnivore: 'It is an omnivore, eating both plants and animals.',

@@ -12,6 +12,10 @@ import {
   wasSaid,
 } from './sentences';
 
+const HAZARD_WORD = /\b(venom\w*|poison\w*|toxic|danger\w*|deadly|harmless|safe)\b/;
+const UNKNOWN_HAZARD_ANSWER =
+  'I am not sure about that, so assume that it could be dangerous or venomous and keep your distance. Ask a local wildlife expert, and call the emergency services if someone is bitten or feels ill.';
+
 /** Answers "tell me more" with a sentence that has not been said, on the same topic if one is left. */
 export function answerWithMore({ intent, subject }: Turn, context: AnswerContext): string {
   const plan = context.content.topics.get(intent);
@@ -36,6 +40,8 @@ export function answerWithMore({ intent, subject }: Turn, context: AnswerContext
 
 /** Answers a question that fits no intent, offering a sentence that shares most of its keywords. */
 export function answerUnknownQuestion(turn: Turn, context: AnswerContext): string {
+  if (HAZARD_WORD.test(turn.words.join(' '))) return UNKNOWN_HAZARD_ANSWER;
+
   const match = findKeywordMatch(turn, context);
   if (match?.hasEveryKeyword && match.matchCount > 1)
     return presentSentences([match.sentence], turn.subject, context);

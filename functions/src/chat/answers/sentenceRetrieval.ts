@@ -37,9 +37,22 @@ export function findKeywordMatch(turn: Turn, context: AnswerContext): KeywordMat
     .sort((first, second) => second.matchCount - first.matchCount)[0];
 }
 
-/** Returns a sentence from any topic that fits the question's wording clearly better than `sentences` do. */
+/** Returns the profile sentence on the plan's topics with a keyword that no other sentence of the species has. */
+function findRareKeywordSentence(plan: TopicPlan, turn: Turn, context: AnswerContext): Sentence | undefined {
+  const sentences = listSentences(turn.subject, KEYWORD_TOPICS, context).filter(({ group }) => !group);
+  // A word of the plan's own label or cue names the topic, and so selects nothing within it.
+  const topicKeywords = context.extractKeywords(plan.label);
+  return getQuestionKeywords(turn, context)
+    .filter((keyword) => !topicKeywords.has(keyword) && !plan.cue?.test(keyword))
+    .map((keyword) => sentences.filter((sentence) => countKeywords(sentence, [keyword], context) > 0))
+    .flatMap((matches) => (matches.length === 1 ? matches : []))
+    .find(({ layer, topic }) => layer === 'profile' && plan.sources.includes(topic));
+}
+
+/** Returns a sentence that fits the question's wording clearly better than `sentences` do. */
 export function findBetterSentence(
   sentences: Sentence[],
+  plan: TopicPlan,
   turn: Turn,
   context: AnswerContext,
 ): Sentence | undefined {
@@ -52,7 +65,10 @@ export function findBetterSentence(
   const isBetter =
     match?.sentence.layer === 'profile' &&
     match.matchCount >= Math.max(MIN_OVERRIDE_MATCH_COUNT, currentCount + 1);
-  return isBetter ? match.sentence : undefined;
+  if (isBetter) return match.sentence;
+  // A sentence that fails the cue is off the topic, unless the plan quotes related text anyway.
+  const acceptsAnySentence = !plan.cue || plan.addsRelatedText;
+  return currentCount === 0 && acceptsAnySentence ? findRareKeywordSentence(plan, turn, context) : undefined;
 }
 
 /** Returns the best sentence, and with it the next best of the same text, in their written order. */

@@ -52,11 +52,12 @@ export function wasSaid({ text }: Sentence, { earlierAnswers }: AnswerContext): 
   );
 }
 
-/** Names the animal in `text`, unless it is the conversation's own and the last answer has just named it. */
+/** Names the animal in `text`, unless it is the conversation's own and is domestic or has just been named. */
 export function nameSubject(text: string, subject: Subject, context: AnswerContext): string {
   const isOwn = subject === context.ownSubject;
   const wasJustNamed = context.earlierAnswers.at(-1)?.includes(subject.name) ?? false;
-  if (subject.taxon.rank !== 'species' || (isOwn && wasJustNamed)) return text;
+  if (subject.taxon.rank !== 'species' || (isOwn && (wasJustNamed || subject.kinds.has('domestic'))))
+    return text;
 
   const name = capitalize(getNounPhrase(subject));
   if (text.startsWith('It ') && !DUMMY_SUBJECT.test(text)) return name + text.slice('It'.length);

@@ -21,7 +21,9 @@ export function answerScientificName({ subject }: Turn): string {
   const name = getNounPhrase(subject);
   if (rank !== 'species')
     return `${capitalize(name)} here means a group of species, which scientists call ${scientificName}.`;
-  const otherName = [commonName, ...otherCommonNames].find((other) => other !== subject.name);
+  const otherName = [commonName, ...otherCommonNames].find(
+    (other) => other.toLowerCase() !== subject.name.toLowerCase(),
+  );
   return joinParts(
     `The scientific name of ${name} is ${scientificName}.`,
     otherName && `It is also known as the ${otherName}.`,

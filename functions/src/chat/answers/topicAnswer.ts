@@ -3,6 +3,7 @@ import { fillName, getNounPhrase, type Subject } from '@fernlark/functions/src/c
 import type { TopicPlan } from '@fernlark/functions/src/chat/topicPlan';
 import { isYesNoQuestion } from '@fernlark/functions/src/chat/understanding/questionText';
 import type { AnswerContext } from './answerContext';
+import { findPredationFacts, selectSafetyFacts } from './safetyFacts';
 import { findBetterSentence, findKeywordMatch, retrieveSentences } from './sentenceRetrieval';
 import {
   getBestText,
@@ -79,12 +80,22 @@ function selectFacts(
 ): { note?: string; sentences: Sentence[] } {
   const { subject } = turn;
   const note = findNote(plan, subject);
-  const caution = plan.warns ? getBestText(subject, ['caution'], context) : [];
+  if (plan.warns) {
+    const facts = selectSafetyFacts(plan, turn, context);
+    const { warning, sentences } = facts;
+    const diet = turn.intent === 'pet_danger' ? findPredationFacts(facts, turn, context) : [];
+    const needsNote = plan.addsNote || !sentences.some(({ text }) => plan.cue?.test(text));
+    return { note: joinParts(needsNote && note, warning) || undefined, sentences: [...sentences, ...diet] };
+  }
   const { own, group } = retrieveSentences(plan, turn, context);
-  const betterSentence = plan.advice || plan.addsNote ? undefined : findBetterSentence(own, turn, context);
-  const sentences =
-    caution.length > 0 ? caution : betterSentence ? [betterSentence, ...own.slice(0, 1)] : own;
-  if (sentences.length > 0) return { note: plan.addsNote ? note : undefined, sentences };
+  const betterSentence =
+    plan.advice || plan.addsNote ? undefined : findBetterSentence(own, plan, turn, context);
+  if (betterSentence) {
+    // A note on feeding or attracting is advice, which a matching fact does not replace.
+    const keepsNote = plan.addsRelatedText && own.length === 0;
+    return { note: keepsNote ? note : undefined, sentences: [betterSentence, ...own.slice(0, 1)] };
+  }
+  if (own.length > 0) return { note: plan.addsNote ? note : undefined, sentences: own };
   if (!note) return { sentences: group };
   return {
     note,
@@ -101,7 +112,7 @@ export function answerTopic(plan: TopicPlan, turn: Turn, context: AnswerContext)
   if (sentences.length === 0 && !note && !plan.advice) {
     return joinParts(plan.lead, answerUnknownFact(plan, turn, context));
   }
-  const lead = plan.lead ?? (sentences.length === 0 ? plan.leadWithoutFacts : undefined);
+  const lead = plan.lead ?? (sentences.length === 0 && !note ? plan.leadWithoutFacts : undefined);
   const facts = quoteSentences(sentences, subject);
   const lacksReason = plan.cannotExplain && words.includes('why') && !REASON.test(facts);
   const allSentences = [...sentences, ...findAddition(plan, sentences, subject, context)];

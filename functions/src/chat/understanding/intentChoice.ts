@@ -22,6 +22,9 @@ const REFUSAL_ODDS_FACTOR = 5;
 const OTHER_KIND_FACTOR = 0.3;
 /** "And a fox?" is too short for the classifier, which sees little but the name. */
 const BARE_NAME_FOLLOW_UP = /^(and|(and )?(what|how) about) (an? |the )?\w+$/;
+const HAZARD_QUESTION = /^(?:is|are) (?:\w+ ){1,4}(venomous|poisonous|toxic|dangerous|deadly)$/;
+const HAZARD_COMPARISON = /\b(more|less) (venomous|poisonous|dangerous|deadly) than\b/;
+const INDEFINITE_SUBJECT = /^is an? /;
 const SUBJECT_NOUN = /\b(?:do|does|is|are|can) (?:an? )?(\w+)/;
 
 /** Below this probability the reply admits that the question was not understood. */
@@ -104,6 +107,16 @@ function weightRefusal(
   return new Map(probabilities).set('off_topic', (probabilities.get('off_topic') ?? 0) * factor);
 }
 
+/** Returns the intent of a question such as "is a blue-ringed octopus dangerous?", from its syntax alone. */
+function findHazardIntent({ words, mentions }: MentionScan): string | null {
+  if (mentions.length > 0 && HAZARD_COMPARISON.test(words.join(' '))) return 'comparison';
+  const adjective = HAZARD_QUESTION.exec(words.join(' '))?.[1];
+  if (!adjective) return null;
+  const namesAnimal = mentions.some(({ wordIndex }) => wordIndex === words.length - 2);
+  if (!namesAnimal) return null;
+  return ['dangerous', 'deadly'].includes(adjective) ? 'danger' : 'venom';
+}
+
 export function chooseIntent(
   probabilities: Map<string, number>,
   scan: MentionScan,
@@ -113,6 +126,9 @@ export function chooseIntent(
   if (scan.mentions.some(({ isYoung }) => !isYoung) && BARE_NAME_FOLLOW_UP.test(scan.words.join(' '))) {
     return { intent: 'same_question', confidence: 1 };
   }
+  const hazardIntent = findHazardIntent(scan);
+  if (hazardIntent) return { intent: hazardIntent, confidence: 1 };
+
   const hasAnimal = scan.mentions.length > 0 || findPronounIndex(scan.words) >= 0;
   const hasForeignWord = scan.words.some(
     (word) => !wildlifeWords.has(word) && !wildlifeWords.has(pluralize.singular(word)),
@@ -133,6 +149,11 @@ export function chooseIntent(
       ({ intent, confidence }) =>
         confidence >= (content.generalAnswers.has(intent) ? MIN_GENERAL_CONFIDENCE : MIN_CONFIDENCE),
     ) ?? UNKNOWN_CHOICE;
+  // Only an animal is venomous, even one whose name the catalog lacks, so this is neither a refusal nor about the find.
+  const namesUnknownAnimal = hasForeignWord || INDEFINITE_SUBJECT.test(scan.words.join(' '));
+  if (!hasAnimal && namesUnknownAnimal && scan.words.includes('venomous')) {
+    return content.generalAnswers.has(best.intent) ? best : UNKNOWN_CHOICE;
+  }
   if (hasAnimal || !hasForeignWord) return best;
   if (best.confidence < MIN_CONFIDENCE_WITHOUT_ANIMAL)
     return { intent: 'off_topic', confidence: MIN_CONFIDENCE };
