@@ -23,6 +23,8 @@ const animalKindSchema = z.strictObject({
   names: z.tuple([z.string()], z.string()),
   /** Names of its young that imply the kind, such as "tadpole". */
   youngNames: wordsSchema.default([]),
+  /** Names of its males or females that otherwise mean another kind, such as "cow" for a moose. */
+  sexNames: wordsSchema.default([]),
   /** Scientific names of its members. The first that the catalog knows answers questions about the kind. */
   taxa: wordsSchema,
 });

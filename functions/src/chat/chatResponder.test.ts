@@ -211,6 +211,17 @@ describe('safety', () => {
     }
   });
 
+  test('reads "cow" as a moose in a chat about a moose', async () => {
+    const moose = { scientificName: 'Alces alces', commonName: 'Moose' };
+    expect((await askAbout(moose, 'a cow with a calf is coming towards me')).text).toContain(
+      'Moose can charge',
+    );
+  });
+
+  test('sends an animal with signs of illness to a rehabilitator', async () => {
+    expect((await askAbout(FOX, 'it is staggering about in the daytime')).text).toContain('rehabilitator');
+  });
+
   test('sends a snakebite to the emergency services', async () => {
     expect((await askAbout(ADDER, 'It just bit my son')).text).toMatch(/^Call the emergency services now/);
   });

@@ -6,6 +6,7 @@ import { retrieveSentences } from './sentenceRetrieval';
 import { getBestText, type Sentence } from './sentences';
 
 const TOXICITY = /\b(poison|venom|toxi|sting|sick|ill\b|lick)/i;
+const PETS = /\b(pets?|cats?|dogs?|poultry|hens|chickens|livestock)\b/i;
 /** Prey that is comparable to a pet, poultry or a pond fish. */
 const VERTEBRATE_PREY =
   /\b(mammals|rodents|mice|rats|voles|rabbits|hares|squirrels|deer|livestock|poultry|birds|pigeons|ducks|fish|meat)\b/i;
@@ -52,7 +53,8 @@ export function findPredationFacts(
   context: AnswerContext,
 ): Sentence[] {
   const concernsToxicity = TOXICITY.test([...words, warning, ...sentences.map(({ text }) => text)].join(' '));
-  if (concernsToxicity || sentences.length > 1) return [];
+  const mentionsPets = sentences.some(({ text }) => PETS.test(text));
+  if (concernsToxicity || mentionsPets) return [];
   return getBestText(subject, ['diet'], context)
     .slice(0, 1)
     .filter(({ text }) => VERTEBRATE_PREY.test(text));

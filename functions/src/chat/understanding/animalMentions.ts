@@ -114,7 +114,18 @@ export function createMentionScanner({
     return isPlural ? pluralize(noun) : noun;
   }
 
-  return (questionWords, ownSubject) => {
+  /** In a chat about a moose, "a cow with a calf" is a moose, and advice on cattle would be dangerous. */
+  function replaceSexNames(words: string[], { kinds }: Subject): string[] {
+    if (words.includes('than')) return words;
+    const ownKinds = content.animalKinds.filter(({ names }) => kinds.has(names[0]));
+    return words.map(
+      (word) =>
+        ownKinds.find(({ sexNames }) => sexNames.includes(pluralize.singular(word)))?.names[0] ?? word,
+    );
+  }
+
+  return (typedWords, ownSubject) => {
+    const questionWords = replaceSexNames(typedWords, ownSubject);
     const scan: MentionScan = { words: [], mentions: [] };
     for (let index = 0; index < questionWords.length;) {
       const found = findLongestName(questionWords, index, ownSubject);
