@@ -1,7 +1,7 @@
 import { defineConfig } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'dev/testing/**'];
 
@@ -36,7 +36,7 @@ export default defineConfig([
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescriptEslint.configs.recommended],
+    extends: [typescriptConfigs.recommended],
     // tsc reports unresolved imports, and these rules parse every imported package.
     rules: {
       'import/no-unresolved': 'off',
@@ -48,7 +48,7 @@ export default defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/switch-exhaustiveness-check': [
