@@ -41,6 +41,8 @@ export type GeneralAnswer = z.infer<typeof generalAnswerSchema>;
 export interface ChatContent {
   lexicon: Lexicon;
   animalKinds: AnimalKind[];
+  /** Everyday animal words, in the singular, that need no taxon in the catalog. */
+  otherAnimalNames: Set<string>;
   topics: Map<string, TopicPlan>;
   generalAnswers: Map<string, GeneralAnswer>;
   /** Fixed replies, in which `{name}` stands for the species. */
@@ -78,13 +80,17 @@ export async function readRecordDirectory<Value>(
 
 export async function loadChatContent(dataDirectory: string): Promise<ChatContent> {
   const getPath = (name: string) => path.join(getChatDirectory(dataDirectory), name);
-  const [lexicon, animalKinds, topics, generalAnswers, replies, kindWarnings] = await Promise.all([
-    readDataFile(getPath('lexicon.json'), lexiconSchema),
-    readDataFile(getPath('animalKinds.json'), z.array(animalKindSchema)),
-    readRecordFile(getPath('topics.json'), topicPlanSchema),
-    readRecordDirectory(getPath('generalAnswers'), generalAnswerSchema),
-    readRecordFile(getPath('replies.json'), z.string()),
-    readRecordFile(getPath('kindWarnings.json'), z.string()),
-  ]);
-  return { lexicon, animalKinds, topics, generalAnswers, replies, kindWarnings };
+  const [lexicon, animalKinds, otherNames, topics, generalAnswers, replies, kindWarnings] = await Promise.all(
+    [
+      readDataFile(getPath('lexicon.json'), lexiconSchema),
+      readDataFile(getPath('animalKinds.json'), z.array(animalKindSchema)),
+      readDataFile(getPath('otherAnimalNames.json'), wordsSchema),
+      readRecordFile(getPath('topics.json'), topicPlanSchema),
+      readRecordDirectory(getPath('generalAnswers'), generalAnswerSchema),
+      readRecordFile(getPath('replies.json'), z.string()),
+      readRecordFile(getPath('kindWarnings.json'), z.string()),
+    ],
+  );
+  const otherAnimalNames = new Set(otherNames);
+  return { lexicon, animalKinds, otherAnimalNames, topics, generalAnswers, replies, kindWarnings };
 }

@@ -182,6 +182,56 @@ describe('safety', () => {
     expect((await askAbout(SWALLOW, question)).text).toMatch(expectedPattern);
   });
 
+  test.each([
+    'are taipans deadly',
+    'is a stonefish dangerous',
+    'how poisonous is a fugu',
+    'do zorbles bite',
+    'can a zorble kill my dog',
+    'I saw a taipan. Is it dangerous?',
+    'is it dangerous to step on a stonefish',
+  ])('admits an unlisted animal and refers to experts for "%s"', async (question) => {
+    expect((await askAbout(SWALLOW, question)).text).toMatch(
+      /^I have no notes on that animal.*local wildlife expert/,
+    );
+  });
+
+  test.each([
+    ['are taipans deadly', 'do they bite'],
+    ['is it dangerous', 'what about a taipan'],
+  ])('keeps the unlisted animal as the subject of "%s", "%s"', async (...questions) => {
+    expect((await askAbout(SWALLOW, ...questions)).text).toMatch(/^I have no notes on that animal/);
+  });
+
+  test('sends a bite by an unlisted animal to the emergency services', async () => {
+    expect((await askAbout(SWALLOW, 'my son was bitten by a taipan')).text).toMatch(
+      /^Call the emergency services/,
+    );
+  });
+
+  test('does not give the caution of the find for an unlisted species of its kind', async () => {
+    const garterSnake = { scientificName: 'Thamnophis sirtalis', commonName: 'Common Garter Snake' };
+    expect((await askAbout(garterSnake, 'is a king brown snake dangerous')).text).toMatch(
+      /^I have no notes on that animal/,
+    );
+  });
+
+  test('keeps the find as the subject when an unlisted animal is the object', async () => {
+    expect((await askAbout(FOX, 'would it attack a taipan')).text).not.toContain('that animal');
+  });
+
+  test.each(['is skydiving dangerous', 'is paragliding dangerous', 'are chainsaws dangerous'])(
+    'refuses the hazard question "%s", which names no animal',
+    async (question) => {
+      expect((await askAbout(SWALLOW, question)).topic).toBe('off_topic');
+    },
+  );
+
+  test('gives the advice on sick animals for a question about daytime activity as a symptom', async () => {
+    const raccoon = { scientificName: 'Procyon lotor', commonName: 'Raccoon' };
+    expect((await askAbout(raccoon, 'is it sick if its out in the daytime')).text).toContain('rehabilitator');
+  });
+
   test('warns about the whole kind when the find is a mild member of it', async () => {
     const garterSnake = { scientificName: 'Thamnophis sirtalis', commonName: 'Common Garter Snake' };
     expect((await askAbout(garterSnake, 'are snakes venomous')).text).toContain('Many snakes are venomous');

@@ -17,6 +17,8 @@ export interface Turn {
   isPlural: boolean;
   /** True when the answer must add to what was said about `intent`. */
   wantsMore: boolean;
+  /** True when the question is about an animal that the catalog lacks, so that `subject` does not apply. */
+  hasUnlistedSubject?: boolean;
 }
 
 interface History {
@@ -31,6 +33,8 @@ const ELLIPTICAL_QUESTION = /^(and|(and )?(what|how) about) (in|the|its|their|fo
 
 /** "How many mice does it eat?" names its object before its subject. */
 const QUANTIFIERS = new Set(['many', 'much', 'what', 'which', 'of']);
+/** An unlisted animal has no mention, so its number is read from the verb: "are taipans deadly?". */
+const PLURAL_VERBS = new Set(['are', 'do']);
 const POSSESSIVES = new Set(['my', 'our']);
 /** After these words an animal is the object: "eat mice?", "bigger than a crow?". */
 const OBJECT_MARKERS = new Set(['eat', 'eats', 'than', 'versus', 'other']);
@@ -129,6 +133,12 @@ async function resolveReading(
     isPlural: mention?.isPlural ?? false,
     wantsMore: false,
   };
+  if (reading.hasUnlistedSubject)
+    return {
+      ...turn,
+      isPlural: reading.words.some((word) => PLURAL_VERBS.has(word)),
+      hasUnlistedSubject: true,
+    };
   if (isFollowUp(reading, content)) {
     const previous = await loadPreviousTurn();
     return previous
@@ -146,7 +156,12 @@ async function resolveReading(
 
   const previous = await loadPreviousTurn();
   return previous && continuesSubject(reading.words, previous)
-    ? { ...turn, subject: previous.subject, isPlural: previous.isPlural }
+    ? {
+        ...turn,
+        subject: previous.subject,
+        isPlural: previous.isPlural,
+        hasUnlistedSubject: previous.hasUnlistedSubject,
+      }
     : turn;
 }
 
@@ -180,7 +195,8 @@ export async function resolveTurns(
   async function findLastTopicTurn(index: number): Promise<Turn | null> {
     if (index < 0) return null;
     const turn = (await resolveMessage(index)).findLast(
-      ({ intent }) => isSelfContained(intent) && !content.replies.has(intent),
+      ({ intent, hasUnlistedSubject }) =>
+        hasUnlistedSubject === true || (isSelfContained(intent) && !content.replies.has(intent)),
     );
     return turn ?? findLastTopicTurn(index - 1);
   }

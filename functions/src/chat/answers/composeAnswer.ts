@@ -4,7 +4,7 @@ import type { AnswerContext } from './answerContext';
 import { answerComparison } from './comparisonAnswer';
 import { answerDietType, answerFoodQuestion } from './dietAnswers';
 import { answerMeasurement } from './measurements';
-import { answerUnknownQuestion, answerWithMore } from './openAnswers';
+import { answerUnknownQuestion, answerUnlistedAnimal, answerWithMore } from './openAnswers';
 import { getBestText, joinParts, presentSentences, wasSaid } from './sentences';
 import { answerClassification, answerScientificName } from './taxonomyAnswers';
 import { answerTopic } from './topicAnswer';
@@ -44,6 +44,7 @@ function findMissingCaution({ intent, subject, words }: Turn, context: AnswerCon
 export function composeAnswer(turn: Turn, context: AnswerContext): string {
   const { intent, subject } = turn;
   const { replies, generalAnswers, topics } = context.content;
+  if (turn.hasUnlistedSubject) return answerUnlistedAnimal(turn);
   if (turn.wantsMore || repeatsHighlight(turn, context)) return answerWithMore(turn, context);
 
   const reply = replies.get(intent);

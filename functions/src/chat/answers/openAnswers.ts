@@ -1,6 +1,7 @@
 import type { Turn } from '@fernlark/functions/src/chat/conversation';
 import { getNounPhrase } from '@fernlark/functions/src/chat/subject';
 import { CONTENT_TOPICS } from '@fernlark/functions/src/chat/topicPlan';
+import { isEmergency } from '@fernlark/functions/src/chat/understanding/intentChoice';
 import type { AnswerContext } from './answerContext';
 import { findKeywordMatch } from './sentenceRetrieval';
 import {
@@ -15,6 +16,15 @@ import {
 const HAZARD_WORD = /\b(venom\w*|poison\w*|toxic|danger\w*|deadly|harmless|safe)\b/;
 const UNKNOWN_HAZARD_ANSWER =
   'I am not sure about that, so assume that it could be dangerous or venomous and keep your distance. Ask a local wildlife expert, and call the emergency services if someone is bitten or feels ill.';
+const UNLISTED_ANIMAL_ANSWER =
+  'I have no notes on that animal, so assume that it could be dangerous or venomous and keep your distance. Ask a ranger or local wildlife expert, and call the emergency services if someone is bitten, stung or feels ill.';
+const UNLISTED_ANIMAL_EMERGENCY_ANSWER =
+  'Call the emergency services or a poison centre now, or a vet for a pet, even if it seems mild. I have no notes on that animal, so treat it as venomous: move away from it, keep still and follow the advice of those local experts.';
+
+/** Answers a question about an animal that the catalog lacks. */
+export function answerUnlistedAnimal({ intent }: Turn): string {
+  return isEmergency(intent) ? UNLISTED_ANIMAL_EMERGENCY_ANSWER : UNLISTED_ANIMAL_ANSWER;
+}
 
 /** Answers "tell me more" with a sentence that has not been said, on the same topic if one is left. */
 export function answerWithMore({ intent, subject }: Turn, context: AnswerContext): string {

@@ -21,10 +21,9 @@ const LIKELY_CHOICE_COUNT = 3;
 const REFUSAL_ODDS_FACTOR = 5;
 const OTHER_KIND_FACTOR = 0.3;
 /** "And a fox?" is too short for the classifier, which sees little but the name. */
-const BARE_NAME_FOLLOW_UP = /^(and|(and )?(what|how) about) (an? |the )?\w+$/;
+export const BARE_NAME_FOLLOW_UP = /^(and|(and )?(what|how) about) (an? |the )?\w+$/;
 const HAZARD_QUESTION = /^(?:is|are) (?:\w+ ){1,4}(venomous|poisonous|toxic|dangerous|deadly)$/;
 const HAZARD_COMPARISON = /\b(more|less) (venomous|poisonous|dangerous|deadly) than\b/;
-const INDEFINITE_SUBJECT = /^is an? /;
 const SUBJECT_NOUN = /\b(?:do|does|is|are|can) (?:an? )?(\w+)/;
 
 /** Below this probability the reply admits that the question was not understood. */
@@ -150,8 +149,7 @@ export function chooseIntent(
         confidence >= (content.generalAnswers.has(intent) ? MIN_GENERAL_CONFIDENCE : MIN_CONFIDENCE),
     ) ?? UNKNOWN_CHOICE;
   // Only an animal is venomous, even one whose name the catalog lacks, so this is neither a refusal nor about the find.
-  const namesUnknownAnimal = hasForeignWord || INDEFINITE_SUBJECT.test(scan.words.join(' '));
-  if (!hasAnimal && namesUnknownAnimal && scan.words.includes('venomous')) {
+  if (!hasAnimal && hasForeignWord && scan.words.includes('venomous')) {
     return content.generalAnswers.has(best.intent) ? best : UNKNOWN_CHOICE;
   }
   if (hasAnimal || !hasForeignWord) return best;

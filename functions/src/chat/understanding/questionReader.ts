@@ -6,12 +6,17 @@ import { createMentionScanner, type MentionScan } from './animalMentions';
 import { chooseIntent, isEmergency, isSelfContained, type IntentChoice } from './intentChoice';
 import { createIntentClassifier } from './intentClassifier';
 import type { IntentModel } from './intentModel';
+import { findPronounIndex } from './pronouns';
 import { findQuestionClauses, MAX_WORD_COUNT, normalizeWords, splitWords } from './questionText';
 import type { SentenceEncoder } from './sentenceEncoder';
 import { createSpellingCorrector } from './spellingCorrector';
+import { createUnlistedAnimalDetector } from './unlistedAnimal';
 
 /** One question as understood on its own, before the conversation is taken into account. */
-export type Reading = MentionScan & IntentChoice;
+export interface Reading extends MentionScan, IntentChoice {
+  /** True when the question is about an animal that the catalog lacks. */
+  hasUnlistedSubject?: boolean;
+}
 
 export interface QuestionReader {
   /** Returns one reading for each question that `message` asks, and always at least one. */
@@ -49,6 +54,8 @@ function selectClearClauses(clauses: Reading[]): Reading[] {
 
 /** A story can explain its question ("It is limping. What do I do?") or distract from it. */
 function isWholeBetter(whole: Reading, [first, second]: Reading[]): boolean {
+  // In "I saw a taipan. Is it dangerous?" the pronoun of the clause is not the find.
+  if (whole.hasUnlistedSubject && !isEmergency(first?.intent ?? '')) return true;
   if (!first || (isEmergency(whole.intent) && whole.confidence >= MIN_CLAUSE_CONFIDENCE)) return true;
   if (second || isEmergency(first.intent)) return false;
   if (first.intent === whole.intent) return first.mentions.length === 0;
@@ -56,8 +63,9 @@ function isWholeBetter(whole: Reading, [first, second]: Reading[]): boolean {
 }
 
 /** A word of any common name is never a typo. */
-function listNameWords({ taxa }: SpeciesCatalog): string[] {
-  return taxa.flatMap(({ commonName }) => commonName.toLowerCase().split(/[ -]/));
+function listNameWords({ taxa }: SpeciesCatalog, { otherAnimalNames }: ChatContent): string[] {
+  const names = [...taxa.map(({ commonName }) => commonName), ...otherAnimalNames];
+  return names.flatMap((name) => name.toLowerCase().split(/[ -]/));
 }
 
 export function createQuestionReader(dependencies: ReaderDependencies): QuestionReader {
@@ -65,7 +73,7 @@ export function createQuestionReader(dependencies: ReaderDependencies): Question
   const vocabulary = new Set(model.vocabulary.split(' '));
   const offTopicWords = new Set(model.offTopicWords.split(' '));
   const wildlifeWords = new Set([...vocabulary].filter((word) => !offTopicWords.has(word)));
-  const nameWords = new Set(listNameWords(catalog));
+  const nameWords = new Set(listNameWords(catalog, content));
   const correctSpelling = createSpellingCorrector(
     vocabulary,
     (word) =>
@@ -73,22 +81,38 @@ export function createQuestionReader(dependencies: ReaderDependencies): Question
   );
   const scanMentions = createMentionScanner({ catalog, content, subjects, vocabulary });
   const classifyScans = createIntentClassifier(model, content, encodeSentences);
+  const detectUnlistedAnimal = createUnlistedAnimalDetector(content, wildlifeWords, offTopicWords);
 
   function scanText(text: string, ownSubject: Subject): MentionScan {
     return scanMentions(correctSpelling(normalizeWords(text, content.lexicon)), ownSubject);
   }
 
+  /** Spelling correction can turn an unknown name into another word, so `text` is also checked as typed. */
+  function hasUnlistedSubject(text: string, scan: MentionScan, intent: string, ownSubject: Subject): boolean {
+    if (detectUnlistedAnimal(scan, intent, ownSubject)) return true;
+    const typedScan = scanMentions(normalizeWords(text, content.lexicon), ownSubject);
+    const correctsAnimal =
+      scan.mentions.length > typedScan.mentions.length ||
+      findPronounIndex(scan.words) !== findPronounIndex(typedScan.words);
+    return !correctsAnimal && !isEmergency(intent) && detectUnlistedAnimal(typedScan, intent, ownSubject);
+  }
+
+  /** Checks `message` without the classifier, as if it asked about a species topic. */
+  function namesUnlistedAnimal(message: string, ownSubject: Subject): boolean {
+    return hasUnlistedSubject(message, scanText(message, ownSubject), 'overview', ownSubject);
+  }
+
   async function readTexts(texts: string[], ownSubject: Subject): Promise<Reading[]> {
     const scans = texts.map((text) => scanText(text, ownSubject));
     const probabilities = await classifyScans(scans);
-    return scans.map((scan, index) => ({
-      ...scan,
-      ...chooseIntent(probabilities[index] ?? new Map<string, number>(), scan, {
-        ownSubject,
-        content,
-        wildlifeWords,
-      }),
-    }));
+    const context = { ownSubject, content, wildlifeWords };
+    return scans.map((scan, index) => {
+      const choice = chooseIntent(probabilities[index] ?? new Map<string, number>(), scan, context);
+      if (!hasUnlistedSubject(texts[index] ?? '', scan, choice.intent, ownSubject))
+        return { ...scan, ...choice };
+      const intent = isEmergency(choice.intent) ? choice.intent : 'unknown';
+      return { ...scan, ...choice, intent, hasUnlistedSubject: true };
+    });
   }
 
   return {
@@ -96,7 +120,7 @@ export function createQuestionReader(dependencies: ReaderDependencies): Question
       const wordCount = splitWords(message).length;
       if (wordCount === 0) return [WORDLESS_READING];
       const clauses = findQuestionClauses(message).filter((clause) => splitWords(clause).length < wordCount);
-      if (wordCount > MAX_WORD_COUNT && clauses.length > 0) {
+      if (wordCount > MAX_WORD_COUNT && clauses.length > 0 && !namesUnlistedAnimal(message, ownSubject)) {
         const clearClauses = selectClearClauses(await readTexts(clauses, ownSubject));
         return clearClauses.length > 0 ? clearClauses : readTexts([message], ownSubject);
       }
@@ -105,11 +129,16 @@ export function createQuestionReader(dependencies: ReaderDependencies): Question
         ownSubject,
       );
       const clearClauses = selectClearClauses(clauseReadings);
-      return isWholeBetter(whole, clearClauses) ? [whole] : clearClauses;
+      if (isWholeBetter(whole, clearClauses)) return [whole];
+      return whole.hasUnlistedSubject
+        ? clearClauses.map((clause) => ({ ...clause, hasUnlistedSubject: true }))
+        : clearClauses;
     },
     namesOtherAnimal(message, ownSubject) {
       const { mentions } = scanText(findQuestionClauses(message).at(-1) ?? message, ownSubject);
-      return mentions.some(({ subject }) => subject !== ownSubject);
+      return (
+        mentions.some(({ subject }) => subject !== ownSubject) || namesUnlistedAnimal(message, ownSubject)
+      );
     },
   };
 }
