@@ -145,11 +145,12 @@ test('unreadable records and crash', async ({ page, capture }) => {
   await getFindRows(page).click();
   await capture('detail-unreadable', 'couldn’t be opened');
 
-  await page.evaluate(() => {
+  // One step, because any render after the change would already remove the button.
+  await getButton(page, 'Ask AI').evaluate((button: HTMLElement) => {
     window.fernlark.mediaStore.uri = () => {
       throw new Error('A render fails.');
     };
+    button.click();
   });
-  await pressButton(page, 'Ask AI');
   await capture('launch-crash', getHeading(page, 'Something went wrong'));
 });

@@ -29,7 +29,8 @@ export function findBodyPart(
   if (taxonGroup !== 'mammal' || !showsWholeBody || countInBox('eye', 'nose', 'neck') > 0) return null;
   if (countInBox('tailRoot') > 0)
     return countInBox('hip') > 0 && countInBox('shoulder') === 0 ? 'Hindquarters' : null;
-  return countInBox('lowerLeg') >= 2 ? 'Legs' : null;
+  const showsTrunk = countInBox('shoulder') > 0 && countInBox('hip') > 0;
+  return countInBox('lowerLeg') >= 2 && !showsTrunk ? 'Legs' : null;
 }
 
 function getColourDescription(box: Box, { names, texture }: MarkColours, taxonGroup: TaxonGroup): string {

@@ -89,7 +89,9 @@ export function FindRow({ find, showsTimeOnly, onOpen, onDelete }: FindRowProps)
           )
         }
       >
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.7}>
+          {title}
+        </AppText>
         <View style={styles.metadata}>
           <Icon name={METHOD_ICONS[find.method]} size={15} />
           <AppText variant="caption" color="secondaryText" style={styles.date}>

@@ -59,3 +59,10 @@ test('labels never leave the frame', () => {
     ).toEqual([]);
   });
 });
+
+test('a label moves below its box rather than cover the box above', () => {
+  const head = { ...WHOLE_IMAGE_MARK, x: 0.2, y: 0.2, w: 0.2, h: 0.2 };
+  const body = { ...head, label: 'Blue markings', y: 0.4 };
+  const [, { box, label }] = layoutMarks([head, body], 1, { width: 400, height: 400 });
+  expect(label.y).toBeGreaterThan(box.y + box.height);
+});

@@ -30,8 +30,17 @@ export function doRectanglesOverlap(first: Rectangle, second: Rectangle): boolea
   );
 }
 
-/** Prefers the line above the box, then below, then inside, and otherwise the nearest free line. */
-function layoutLabel(text: string, box: Rectangle, frame: Size, occupied: Rectangle[]): Rectangle {
+function isClearOf(rectangle: Rectangle, others: Rectangle[]): boolean {
+  return !others.some((other) => doRectanglesOverlap(rectangle, other));
+}
+
+/** Takes the line above the box, below it, inside it or else the nearest, off other boxes where possible. */
+function layoutLabel(
+  text: string,
+  box: Rectangle,
+  frame: Size,
+  obstacles: { labels: Rectangle[]; boxes: Rectangle[] },
+): Rectangle {
   const width = Math.min(frame.width - 2 * LABEL_GAP, text.length * LABEL_CHARACTER_WIDTH + LABEL_PADDING);
   const x = Math.max(LABEL_GAP, Math.min(box.x, frame.width - width - LABEL_GAP));
   const lineHeight = LABEL_HEIGHT + LABEL_GAP;
@@ -40,26 +49,35 @@ function layoutLabel(text: string, box: Rectangle, frame: Size, occupied: Rectan
     (_, index) => index * lineHeight,
   );
   fallbackLines.sort((first, second) => Math.abs(first - box.y) - Math.abs(second - box.y));
-  const freeLabel = [box.y - lineHeight, box.y + box.height + LABEL_GAP, box.y + LABEL_GAP, ...fallbackLines]
+  const freeLabels = [box.y - lineHeight, box.y + box.height + LABEL_GAP, box.y + LABEL_GAP, ...fallbackLines]
     .filter((y) => y >= 0 && y + LABEL_HEIGHT <= frame.height)
     .map((y) => ({ x, y, width, height: LABEL_HEIGHT }))
-    .find((label) => !occupied.some((other) => doRectanglesOverlap(label, other)));
-  return freeLabel ?? { x, y: 0, width, height: LABEL_HEIGHT };
+    .filter((label) => isClearOf(label, obstacles.labels));
+  return (
+    freeLabels.find((label) => isClearOf(label, obstacles.boxes)) ??
+    freeLabels[0] ?? { x, y: 0, width, height: LABEL_HEIGHT }
+  );
 }
 
 /** Positions each mark's box on the image, and its label inside `frame` and clear of the other labels. */
 export function layoutMarks(marks: FeatureMark[], aspectRatio: number, frame: Size): MarkLayout[] {
   const image = getImageRectangle(aspectRatio, frame);
-  const layouts: MarkLayout[] = [];
-  for (const mark of marks) {
-    const box = {
+  const boxedMarks = marks.map((mark) => ({
+    mark,
+    box: {
       x: image.x + mark.x * image.width,
       y: image.y + mark.y * image.height,
       width: mark.w * image.width,
       height: mark.h * image.height,
+    },
+  }));
+  const layouts: MarkLayout[] = [];
+  for (const { mark, box } of boxedMarks) {
+    const obstacles = {
+      labels: layouts.map(({ label }) => label),
+      boxes: boxedMarks.map((other) => other.box).filter((other) => other !== box),
     };
-    const occupied = layouts.map(({ label }) => label);
-    layouts.push({ mark, box, label: layoutLabel(mark.label, box, frame, occupied) });
+    layouts.push({ mark, box, label: layoutLabel(mark.label, box, frame, obstacles) });
   }
   return layouts;
 }

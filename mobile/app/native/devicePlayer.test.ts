@@ -54,10 +54,17 @@ test.each([
   ['a decoder error', { error: 'Source error' }, [{ type: 'failed' }]],
 ])('reports %s', async (_name, status, expectedEvents) => {
   await finishLoading();
-  nativePlayer.emitStatus({ playing: true, currentTime: 4.5 });
+  nativePlayer.emitStatus({ playing: true, currentTime: 4.8 });
   listener.mockClear();
   nativePlayer.emitStatus(status);
   expect(listener.mock.calls.flat()).toEqual(expectedEvents);
+});
+
+test('the seek’s own status right after the start does not end the playback', async () => {
+  await finishLoading();
+  nativePlayer.emitStatus({ playing: true, currentTime: 4.5 });
+  nativePlayer.emitStatus({ playing: false, currentTime: 4.5 });
+  expect(listener).not.toHaveBeenCalledWith({ type: 'stopped' });
 });
 
 test('a stop releases the native player', () => {

@@ -4,6 +4,8 @@ import { setAudioMode } from './audioMode';
 
 /** Short, because the end of a span is detected from the status updates. */
 const UPDATE_INTERVAL_MS = 50;
+/** Before this much has played, a status that is not playing comes from the seek and is no interruption. */
+const SETTLED_PROGRESS_SEC = 0.1;
 
 export const devicePlayer: AudioPlayer = {
   play(uri, startSec, listener) {
@@ -31,7 +33,7 @@ export const devicePlayer: AudioPlayer = {
       if (status.error) return listener({ type: 'failed' });
       startWhenLoaded(status.isLoaded);
       if (status.playing) {
-        phase = 'playing';
+        if (status.currentTime >= startSec + SETTLED_PROGRESS_SEC) phase = 'playing';
         listener({ type: 'progress', positionSec: status.currentTime });
       } else if (status.didJustFinish || (phase === 'playing' && !status.isBuffering)) {
         listener({ type: 'stopped' });

@@ -22,6 +22,8 @@ export function SpeciesHero({ find, candidate }: { find: Find; candidate: Candid
   const { runAction } = useFeedback();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri === null || uri === failedUri) {
+    // A photo find already shows the user's own photo of the animal.
+    if (find.method === 'photo') return null;
     return (
       <Row leading={<FindThumbnail find={find} size={88} />}>
         <SpeciesNames species={candidate} />
