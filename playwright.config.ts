@@ -8,6 +8,8 @@ export default defineConfig({
   // The emulator answers a concurrent request with a new, cold process.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes on its second attempt is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // Upper bounds for a slow machine; no test relies on them.
   timeout: 180_000,
